@@ -1,0 +1,24 @@
+const { readdirSync } = require('node:fs');
+
+// Only native modules are replaced: each by the file of its name in dev/phone/.
+const standIns = Object.fromEntries(
+  readdirSync(`${__dirname}/dev/phone`)
+    .filter((file) => file.startsWith('expo-'))
+    .map((file) => [`^${file.replace(/\.tsx?$/, '')}$`, `<rootDir>/dev/phone/${file}`]),
+);
+const moduleNameMapper = { '^@/(.*)$': '<rootDir>/src/$1', ...standIns };
+
+module.exports = {
+  testTimeout: 120_000,
+  projects: [
+    {
+      displayName: 'logic',
+      testMatch: ['<rootDir>/{src,dev,test}/**/*.test.ts'],
+      transform: { '\\.[jt]s$': ['babel-jest', { configFile: false, presets: ['expo'] }] },
+      moduleNameMapper: {
+        ...moduleNameMapper,
+        '^react-native$': '<rootDir>/dev/phone/react-native.ts',
+      },
+    },
+  ],
+};
