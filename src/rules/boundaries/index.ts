@@ -1,0 +1,3 @@
+export { locate } from './locate';
+export { isNearLine } from './nearLine';
+export { neighborsOf } from './neighbors';
