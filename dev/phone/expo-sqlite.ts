@@ -1,20 +1,39 @@
 // Real SQLite, in memory, behind the calls that the app makes to expo-sqlite.
-import initSqlJs, { type Database, type SqlValue } from 'sql.js';
+import initSqlJs, { type Database, type SqlJsStatic, type SqlValue } from 'sql.js';
+
+import { disk } from './disk';
+import { lasting } from './state';
 
 export const defaultDatabaseDirectory = '/documents/SQLite';
 
-export const sqlite = {
+const engine = lasting('sqlEngine', () => ({ loaded: null as Promise<SqlJsStatic> | null }));
+
+export const sqlite = lasting('sqlite', () => ({
   /** Outlives connections, as a file on disk would. */
   file: null as Database | null,
   /** Sees each statement first, and fails it by throwing. */
   beforeStatement: null as ((sql: string) => void) | null,
-};
+}));
+
+// This module loads again only after a kill, which undoes any transaction that was under way.
+try {
+  sqlite.file?.run('ROLLBACK');
+} catch {
+  // There was none.
+}
+
+function admit(sql: string): void {
+  sqlite.beforeStatement?.(sql);
+  if (disk.room === 0 && /^\s*(INSERT|UPDATE|DELETE|REPLACE|CREATE|ALTER|DROP)\b/i.test(sql)) {
+    throw new Error('Error code 13: database or disk is full');
+  }
+}
 
 /** Puts another database on the phone: an empty one, or the one in `bytes`. */
 export async function replaceDatabaseFile(bytes?: Uint8Array): Promise<Database> {
-  const engine = await initSqlJs();
+  const sql = await (engine.loaded ??= initSqlJs());
   sqlite.file?.close();
-  sqlite.file = new engine.Database(bytes);
+  sqlite.file = new sql.Database(bytes);
   sqlite.beforeStatement = null;
   return sqlite.file;
 }
@@ -24,13 +43,13 @@ class Connection {
 
   async execAsync(sql: string): Promise<void> {
     for (const statement of this.file.iterateStatements(sql)) {
-      sqlite.beforeStatement?.(statement.getSQL());
+      admit(statement.getSQL());
       while (statement.step());
     }
   }
 
   async getAllAsync(sql: string, params: SqlValue[] = []): Promise<object[]> {
-    sqlite.beforeStatement?.(sql);
+    admit(sql);
     const statement = this.file.prepare(sql);
     try {
       statement.bind(params);

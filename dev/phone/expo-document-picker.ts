@@ -1,0 +1,4 @@
+import { pickers, pickNext, type Picked } from './pickers';
+
+export const getDocumentAsync = async (): Promise<Picked> =>
+  pickNext(pickers.documents, 'DocumentPicker', 'pdf');
