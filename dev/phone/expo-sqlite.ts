@@ -13,6 +13,7 @@ export const sqlite = lasting('sqlite', () => ({
   file: null as Database | null,
   /** Sees each statement first, and fails it by throwing. */
   beforeStatement: null as ((sql: string) => void) | null,
+  opened: [] as object[],
 }));
 
 // This module loads again only after a kill, which undoes any transaction that was under way.
@@ -73,5 +74,7 @@ class Connection {
   async closeAsync(): Promise<void> {}
 }
 
-export const openDatabaseAsync = async (): Promise<Connection> =>
-  new Connection(sqlite.file ?? (await replaceDatabaseFile()));
+export async function openDatabaseAsync(name: string, options?: object): Promise<Connection> {
+  sqlite.opened.push({ name, ...options });
+  return new Connection(sqlite.file ?? (await replaceDatabaseFile()));
+}

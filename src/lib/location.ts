@@ -48,7 +48,8 @@ const MISSES_ALLOWED = 3;
 
 const inTurn = pLimit(1);
 let listener: ReadingListener | null = null;
-let startedWith: LocationAccess | null = null;
+/** Null when no readings are wanted. */
+let lastAccess: LocationAccess | null = null;
 let watch: Location.LocationSubscription | null = null;
 let pace = createPacer();
 let heldBack: Location.LocationObject[] = [];
@@ -70,9 +71,11 @@ function standBy(fix: Location.LocationObject): void {
 }
 
 function checkAccess(): void {
-  if (!startedWith) return;
+  if (!lastAccess) return;
   locationAccess().then((access) => {
-    if (startedWith && access !== startedWith) reportTrouble();
+    if (!lastAccess || access === lastAccess) return;
+    lastAccess = access;
+    reportTrouble();
   }, reportTrouble);
 }
 
@@ -113,7 +116,7 @@ async function renewWatch(): Promise<void> {
  */
 export function startReadings(access: LocationAccess): Promise<void> {
   return inTurn(async () => {
-    startedWith = access;
+    lastAccess = access;
     // With location off, Android would drop the running request and still report success.
     requireAccess(access);
     try {
@@ -129,7 +132,7 @@ export function stopReadings(): Promise<void> {
   return inTurn(async () => {
     watch?.remove();
     watch = null;
-    startedWith = null;
+    lastAccess = null;
     heldBack = [];
     pace = createPacer();
     if (await Location.hasStartedLocationUpdatesAsync(TASK)) {
