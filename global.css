@@ -2,8 +2,16 @@
 @tailwind components;
 @tailwind utilities;
 
-/* The type scale behind <Text variant>. In this layer, any utility class overrides it. */
+/* Defaults of the shared parts. In this layer, any utility class overrides them. */
 @layer components {
+  .touch-target {
+    @apply min-h-12 min-w-12;
+  }
+  .card {
+    @apply rounded-xl p-4;
+  }
+
+  /* The type scale behind <Text variant>. */
   .type-hero {
     @apply font-bold text-8xl text-brand;
   }

@@ -46,6 +46,10 @@ module.exports = {
     },
     spacing: inPixels({ ...defaults.spacing, 13: '3.25rem' }),
     borderRadius: inPixels(defaults.borderRadius),
-    extend: { maxWidth: { column: '560px' } },
+    extend: {
+      maxWidth: { column: '560px' },
+      keyframes: { rise: { from: { transform: 'translateY(100%)' } } },
+      animation: { rise: 'rise 200ms cubic-bezier(0.2, 0.8, 0.2, 1)' },
+    },
   },
 };

@@ -1,0 +1,24 @@
+import type { ReactNode, Ref } from 'react';
+import { TextInput, type TextInputProps } from 'react-native';
+
+import { useColors, useScheme } from '../theme/theme';
+
+interface Props extends TextInputProps {
+  ref?: Ref<TextInput>;
+}
+
+/** A themed text input with no box. It sets no line height, which iOS would draw off center. */
+export function Input({ className = '', ...rest }: Props): ReactNode {
+  const colors = useColors();
+  const scheme = useScheme();
+  return (
+    <TextInput
+      autoComplete="off"
+      placeholderTextColor={colors.muted}
+      cursorColor={colors.brand}
+      keyboardAppearance={scheme}
+      className={`touch-target flex-1 px-3 font-normal text-[1rem] text-main web:outline-none ${className}`}
+      {...rest}
+    />
+  );
+}

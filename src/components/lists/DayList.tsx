@@ -1,0 +1,67 @@
+import type { ReactElement, ReactNode } from 'react';
+import { SectionList } from 'react-native';
+
+import { formatDay, type Day } from '@/rules/days';
+
+import { ADD_PILL_ROOM } from '../buttons/AddPill';
+import { ScrollBody } from '../layout/ScrollBody';
+import { ListHeading } from './ListHeading';
+
+interface Props<Item> {
+  /** In the order to show them. */
+  items: readonly Item[];
+  dayOf: (item: Item) => Day;
+  /** One day's total, with its unit. */
+  totalOf: (items: Item[]) => string;
+  renderItem: (item: Item) => ReactElement;
+  header?: ReactElement;
+  empty: ReactNode;
+}
+
+function groupByDay<Item>(
+  items: readonly Item[],
+  dayOf: (item: Item) => Day,
+): { key: Day; data: Item[] }[] {
+  const days = new Map<Day, Item[]>();
+  for (const item of items) {
+    const day = dayOf(item);
+    const group = days.get(day);
+    if (group) group.push(item);
+    else days.set(day, [item]);
+  }
+  return Array.from(days, ([key, data]) => ({ key, data }));
+}
+
+/** A virtualized list under day headings. It goes in a `Screen` with `scroll={false}`. */
+export function DayList<Item extends { id: string }>({
+  items,
+  dayOf,
+  totalOf,
+  renderItem,
+  header,
+  empty,
+}: Props<Item>): ReactNode {
+  if (items.length === 0) {
+    return (
+      <ScrollBody className="px-4 pb-16">
+        {header}
+        {empty}
+      </ScrollBody>
+    );
+  }
+  return (
+    <SectionList
+      sections={groupByDay(items, dayOf)}
+      keyExtractor={(item) => item.id}
+      renderItem={({ item }) => renderItem(item)}
+      renderSectionHeader={({ section }) => (
+        <ListHeading title={formatDay(section.key, 'weekday')} value={totalOf(section.data)} />
+      )}
+      ListHeaderComponent={header}
+      stickySectionHeadersEnabled={false}
+      // Each day counts as two more cells, for its heading and its empty footer.
+      initialNumToRender={24}
+      contentContainerStyle={{ paddingHorizontal: 16, paddingBottom: ADD_PILL_ROOM }}
+    />
+  );
+}
