@@ -7,6 +7,9 @@
   .touch-target {
     @apply min-h-12 min-w-12;
   }
+  .button {
+    @apply flex-row items-center justify-center gap-1.5 rounded-lg px-2.5 py-2;
+  }
   .card {
     @apply rounded-xl p-4;
   }

@@ -30,18 +30,13 @@ function Tab({ name, selected, count, onPress }: TabProps): ReactNode {
       accessibilityShowsLargeContentViewer
       accessibilityLargeContentTitle={name}
       onPress={onPress}
-      className="min-h-[62px] grow items-center justify-center gap-0.5"
+      className="min-h-[62px] min-w-14 grow items-center justify-center gap-0.5"
     >
-      <View className="w-14 items-center">
-        <Icon
-          name={selected ? ICONS[name] : `${ICONS[name]}-outline`}
-          size={26}
-          color={selected ? 'brand' : 'muted'}
-        />
-        <View className="absolute -top-1 left-8 w-10 items-start">
-          <CountBadge urgent count={count} />
-        </View>
-      </View>
+      <Icon
+        name={selected ? ICONS[name] : `${ICONS[name]}-outline`}
+        size={26}
+        color={selected ? 'brand' : 'muted'}
+      />
       <Text
         variant="tag"
         maxFontSizeMultiplier={1.2}
@@ -49,6 +44,11 @@ function Tab({ name, selected, count, onPress }: TabProps): ReactNode {
       >
         {name}
       </Text>
+      {count > 0 && (
+        <View className="absolute left-1/2 top-1 ml-1">
+          <CountBadge urgent count={count} />
+        </View>
+      )}
     </Pressable>
   );
 }

@@ -11,6 +11,7 @@ export type { Tone } from './base/tones';
 
 export { AddPill } from './buttons/AddPill';
 export { Button, type Action } from './buttons/Button';
+export { ButtonRow } from './buttons/ButtonRow';
 export { ChipButton } from './buttons/ChipButton';
 export { IconButton } from './buttons/IconButton';
 

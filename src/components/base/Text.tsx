@@ -42,7 +42,8 @@ export function Text({
 
   return (
     <NativeText
-      className={`${VARIANTS[variant]} ${className}`}
+      // A browser otherwise refuses to shrink text below its longest word.
+      className={`min-w-0 ${VARIANTS[variant]} ${className}`}
       style={[tabular && TABULAR, capped as TextStyle | null, style]}
       {...rest}
     />

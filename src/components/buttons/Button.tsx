@@ -50,7 +50,7 @@ export function Button({
       aria-busy={busy}
       disabled={disabled || busy}
       onPress={onPress}
-      className={`flex-row items-center justify-center gap-2 rounded-lg px-3 py-2 ${box} ${size} ${dimmed} ${className}`}
+      className={`button ${box} ${size} ${dimmed} ${className}`}
     >
       {busy && <ActivityIndicator aria-hidden color={colors[color]} />}
       {icon && !busy && <Icon name={icon} color={color} />}

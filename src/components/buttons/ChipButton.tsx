@@ -17,7 +17,7 @@ export function ChipButton({ label, spokenLabel = label, icon, ...rest }: Props)
   return (
     <Pressable
       aria-label={spokenLabel}
-      className={`max-w-full items-center justify-center ${rest.disabled ? 'opacity-40' : ''}`}
+      className={`max-w-full items-center justify-center py-1 ${rest.disabled ? 'opacity-40' : ''}`}
       {...rest}
     >
       <View className="max-w-full flex-row items-center gap-1 rounded-full bg-chip px-3 py-1.5">

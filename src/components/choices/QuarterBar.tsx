@@ -52,9 +52,9 @@ export function QuarterBar({ quarter, latest, onChange, caption, summary }: Prop
         <Pressable
           aria-label={`Quarter: ${formatQuarter(quarter)}`}
           onPress={jump}
-          className="-mx-2 justify-center"
+          className="-mx-2 min-w-[72px] items-center justify-center"
         >
-          <Text variant="strong" tabular maxFontSizeMultiplier={1.5}>
+          <Text variant="strong" maxFontSizeMultiplier={1.5}>
             {formatQuarter(quarter)}
           </Text>
         </Pressable>

@@ -40,6 +40,7 @@ export function SegmentedControl<Value>({
             >
               <Text
                 variant="label"
+                maxFontSizeMultiplier={1.5}
                 className={`text-center ${checked ? 'text-brand' : 'text-muted'}`}
               >
                 {option.label}

@@ -17,6 +17,7 @@ interface Props extends FieldLook {
   focused?: boolean;
   noteId?: string;
   beside?: ReactNode;
+  after?: ReactNode;
   children: ReactNode;
 }
 
@@ -28,7 +29,7 @@ function boxColors({ error, focused, disabled }: Props): string {
 
 /** The label, box and note that all fields share. The control inside names itself. */
 export function FieldFrame(props: Props): ReactNode {
-  const { label, hint, error, focused, noteId, beside, children } = props;
+  const { label, hint, error, focused, noteId, beside, after, children } = props;
   const inline = !useLargeText() && Boolean(beside);
   return (
     <View className="gap-1">
@@ -40,12 +41,15 @@ export function FieldFrame(props: Props): ReactNode {
             {label}
           </Text>
         )}
-        <View className={inline ? 'w-28' : ''}>
-          {/* Drawn behind the control, so that a thicker focus line moves nothing. */}
-          <View
-            className={`absolute inset-0 rounded-lg ${focused ? 'border-2' : 'border'} ${boxColors(props)}`}
-          />
-          <View className="flex-row items-center">{children}</View>
+        <View className="flex-row items-center">
+          <View className={`flex-row items-center ${inline ? 'w-28' : 'flex-1'}`}>
+            {/* Drawn behind the control, so that a thicker focus line moves nothing. */}
+            <View
+              className={`absolute inset-0 rounded-lg ${focused ? 'border-2' : 'border'} ${boxColors(props)}`}
+            />
+            <View className="flex-1 flex-row items-center">{children}</View>
+          </View>
+          {after}
         </View>
       </View>
       <FieldNote id={noteId} hint={hint} error={error} />

@@ -26,6 +26,8 @@ interface Look extends FieldLook, InputOptions {
   suffix?: ReactNode;
   /** Makes the field a table row: this stands in the label's place, beside a narrow box. */
   beside?: ReactNode;
+  /** A button after the box, such as one that removes the row. */
+  after?: ReactNode;
 }
 
 function TextBox({
@@ -35,6 +37,7 @@ function TextBox({
   disabled,
   suffix,
   beside,
+  after,
   value,
   onChange,
   onBlur,
@@ -45,7 +48,7 @@ function TextBox({
   const note = error || hint;
 
   return (
-    <FieldFrame {...{ label, hint, error, disabled, beside, focused, noteId }}>
+    <FieldFrame {...{ label, hint, error, disabled, beside, after, focused, noteId }}>
       <Input
         aria-label={label}
         aria-invalid={Boolean(error)}

@@ -10,8 +10,8 @@ interface Props {
   children: ReactNode;
 }
 
-/** Equal columns, for fields or buttons. They stack when the screen is narrow or text is large. */
-export function Columns({ minWidth = 136, gap = 12, children }: Props): ReactNode {
+/** Equal columns, for fields or figures. They stack when the screen is narrow or text is large. */
+export function Columns({ minWidth = 150, gap = 12, children }: Props): ReactNode {
   const flexBasis = minWidth * useTextScale();
   return (
     <View className="flex-row flex-wrap" style={{ gap }}>

@@ -25,9 +25,9 @@ function Bar({ left, right, action, children }: BarProps): ReactNode {
   return (
     <View className="min-h-13 flex-row items-center border-b border-divider px-4">
       {left}
-      <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-2 py-px">
+      <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-2">
         {children}
-        {right}
+        {right ? <View className="min-h-9 max-w-full justify-center py-px">{right}</View> : null}
       </View>
       {action && <IconButton {...action} className="-mr-3" />}
     </View>

@@ -4,13 +4,16 @@ import { View } from 'react-native';
 import { Icon, type IconName } from '../base/Icon';
 import { Pressable } from '../base/Pressable';
 import { Text } from '../base/Text';
-import { useLargeText } from '../theme/theme';
+import { useLargeText, useTextScale } from '../theme/theme';
+
+// With less room than this for the text, `after` drops to a line of its own.
+const MIN_WIDTH = 104;
 
 interface Props {
   title: string;
   /** Under the title. Here and in the two slots below, a string gets the usual style. */
   subtitle?: ReactNode;
-  /** Across from the title. */
+  /** Across from the title, or centered on both lines when there is no `subvalue`. */
   value?: ReactNode;
   /** Across from the subtitle. */
   subvalue?: ReactNode;
@@ -35,7 +38,7 @@ const asNote = (content: ReactNode): ReactNode =>
     content
   );
 
-function Line({ start, end }: { start: ReactNode; end: ReactNode }): ReactNode {
+function Line({ start, end }: { start: ReactNode; end?: ReactNode }): ReactNode {
   const stacked = useLargeText();
   const side = 'flex-row flex-wrap items-center gap-y-1';
   return (
@@ -65,7 +68,8 @@ export function Row({
   divider = true,
   danger,
 }: Props): ReactNode {
-  const layout = 'min-h-13 flex-1 flex-row items-center gap-3 py-3';
+  const layout = 'min-h-13 shrink grow flex-row items-center gap-3 py-3';
+  const width = { flexBasis: MIN_WIDTH * useTextScale() };
   const name = (
     <Text variant="strong" className={`shrink ${danger ? 'text-error' : ''}`}>
       {title}
@@ -76,24 +80,42 @@ export function Row({
       {icon && <Icon name={icon} size={22} color={danger ? 'error' : 'soft'} />}
       {left}
       <View className="flex-1 gap-1">
-        <Line start={name} end={value} />
-        {subtitle || subvalue ? <Line start={subtitle} end={subvalue} /> : null}
+        {subvalue ? (
+          <>
+            <Line start={name} end={value} />
+            <Line start={subtitle} end={subvalue} />
+          </>
+        ) : (
+          <Line
+            start={
+              <View className="flex-1">
+                {name}
+                {subtitle ? <Line start={subtitle} /> : null}
+              </View>
+            }
+            end={value}
+          />
+        )}
       </View>
       {chevron && <Icon name="chevron-forward" size={18} color="muted" />}
     </>
   );
 
   return (
-    <View className={`flex-row items-center gap-3 border-divider ${divider ? 'border-b' : ''}`}>
+    <View
+      className={`flex-row flex-wrap items-center gap-x-3 border-divider ${divider ? 'border-b' : ''}`}
+    >
       {before}
       {onPress ? (
-        <Pressable onPress={onPress} className={layout}>
+        <Pressable onPress={onPress} className={layout} style={width}>
           {content}
         </Pressable>
       ) : (
-        <View className={layout}>{content}</View>
+        <View className={layout} style={width}>
+          {content}
+        </View>
       )}
-      {after}
+      {after ? <View className="max-w-full py-1.5">{after}</View> : null}
     </View>
   );
 }

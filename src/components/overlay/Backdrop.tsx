@@ -5,8 +5,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Appear } from './Appear';
 import { useDismissal } from './dismissal';
 
-// Leaves some backdrop to tap over the tallest sheet.
-const TOP_GAP = 24;
+// The tallest sheet stops under the screen's header, which leaves some backdrop to tap.
+const TOP_GAP = 52;
 
 interface Props {
   place: 'center' | 'flex-end';
