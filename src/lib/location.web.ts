@@ -56,7 +56,7 @@ const locate = (): Promise<GeolocationPosition> =>
 
 export async function askForLocation(): Promise<LocationAccess> {
   const access = await locationAccess();
-  if (access !== 'unasked') return access;
+  if (access === 'whileInUse' || access === 'off') return access;
   lastAnswer = await locate().then<LocationAccess, LocationAccess>(
     () => 'whileInUse',
     (error: GeolocationPositionError) =>

@@ -1,6 +1,7 @@
 // expo-print's web module prints the app's own page, whatever HTML it is given.
 
-let closeLast: (() => void) | null = null;
+/** Kept until the next print, since some browsers read it after `print` has returned. */
+let lastFrame: HTMLIFrameElement | null = null;
 
 export async function sharePdf(name: string, html: string): Promise<void> {
   const frame = document.createElement('iframe');
@@ -18,17 +19,11 @@ export async function sharePdf(name: string, html: string): Promise<void> {
   if (!page) throw new Error('The browser would not lay out the pages.');
   await Promise.allSettled([...page.document.fonts].map((font) => font.load()));
 
-  closeLast?.();
   // Browsers differ on whose title they suggest as the file name, and add ".pdf" themselves.
   const appTitle = document.title;
-  const title = name.replace(/\.pdf$/, '');
-  document.title = page.document.title = title;
-  closeLast = () => {
-    closeLast = null;
-    if (document.title === title) document.title = appTitle;
-    // Once the browser has left its print call.
-    setTimeout(() => frame.remove());
-  };
-  page.addEventListener('afterprint', closeLast);
+  document.title = page.document.title = name.replace(/\.pdf$/, '');
   page.print();
+  document.title = appTitle;
+  lastFrame?.remove();
+  lastFrame = frame;
 }

@@ -3,6 +3,8 @@ import { ImageManipulator, SaveFormat, type ImageRef } from 'expo-image-manipula
 import { launchImageLibraryAsync } from 'expo-image-picker';
 import { Platform } from 'react-native';
 
+import { COLORS } from '@/constants/colors';
+
 import { StorageFullError } from './errors';
 import { bytesAt, discardTemporary, sizeAt } from './files';
 
@@ -59,7 +61,7 @@ async function saveJpeg(uri: string, longEdge: number, quality: number): Promise
     const size = fitWithin(upright, longEdge);
     if (Math.max(upright.width, upright.height) > longEdge) context.resize(size);
     // JPEG has no transparency, and only the web module can put paper behind the image.
-    if (Platform.OS === 'web') context.extent({ ...size, backgroundColor: 'white' });
+    if (Platform.OS === 'web') context.extent({ ...size, backgroundColor: COLORS.light.surface });
     shrunk = await context.renderAsync();
     return (await shrunk.saveAsync({ format: SaveFormat.JPEG, compress: quality })).uri;
   } finally {
