@@ -3,6 +3,7 @@ import { mkdtempSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 
 import type { Feature, FeatureCollection, MultiPolygon, Polygon } from 'geojson';
+import whichPolygon from 'which-polygon';
 
 import { isProvince, JURISDICTIONS, jurisdictionName } from '@/rules/jurisdictions';
 import type { Jurisdiction } from '@/rules/jurisdictions';
@@ -25,6 +26,23 @@ function unpack(name: string, workFolder: string): string {
 const readFeatures = (file: string): Feature<Area>[] =>
   (JSON.parse(readFileSync(file, 'utf8')) as FeatureCollection<Area>).features;
 
+/**
+ * The package lists each hole in a state as one more part of that state. Kept, New Jersey's two
+ * holes would claim the New York islands that lie in them.
+ */
+function withoutHoles(parts: Feature<Area>[]): Feature<Area>[] {
+  return parts.filter((part) => {
+    const features = parts
+      .filter((other) => other !== part)
+      .map((other) => ({ ...other, properties: {} }));
+    const otherPartAt = whichPolygon({ type: 'FeatureCollection', features });
+    return (
+      part.geometry.type !== 'Polygon' ||
+      !part.geometry.coordinates[0].every((vertex) => otherPartAt(vertex))
+    );
+  });
+}
+
 /** Every jurisdiction as plain GeoJSON. To build from another source, change only this. */
 export function fetchOutlines(workFolder: string): Outline[] {
   const states = unpack(STATES_PACKAGE, workFolder);
@@ -37,7 +55,7 @@ export function fetchOutlines(workFolder: string): Outline[] {
     }
     const country = isProvince(code) || TERRITORIES.includes(code) ? 'canada' : 'usa';
     const name = jurisdictionName(code).toLowerCase().replaceAll(' ', '_');
-    return readFeatures(join(states, 'states', country, `${name}.json`));
+    return withoutHoles(readFeatures(join(states, 'states', country, `${name}.json`)));
   }
 
   return JURISDICTIONS.flatMap((code) =>

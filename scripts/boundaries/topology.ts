@@ -8,7 +8,7 @@ import type { Jurisdiction } from '@/rules/jurisdictions';
 
 import type { Outline } from './sources';
 
-const MAPSHAPER = 'mapshaper@0.6.113';
+const MAPSHAPER = 'mapshaper@0.8.14';
 // Larger than any gap that the outlines enclose; the largest is 53 km² of Mississippi Sound.
 const FILL_GAPS = 'gap-fill-area=100km2';
 const CLEAN = ['-clean', FILL_GAPS, 'sliver-control=0', 'overlap-rule=min-area'];
@@ -53,14 +53,22 @@ function cleanAndSimplify(outlines: Outline[], cwd: string): TopoJson {
   // loses every overlap, which leaves the states' own southern line as the border.
   mapshaper(
     ['-i', 'all.json'],
-    ['-dissolve2', FILL_GAPS],
+    ['-dissolve', FILL_GAPS],
     ['-each', 'code = "MX"'],
     ['-o', 'continent.json'],
   );
   // The smaller shape wins an overlap, which keeps exclaves such as New York's Liberty Island.
   mapshaper(['-i', 'north.json'], CLEAN, ['-o', 'states.json']);
+  // The sea limits of these two are drawn so tight that they cut off headlands and coastal towns.
   mapshaper(
-    ['-i', 'states.json', 'continent.json', 'combine-files'],
+    ['-i', 'states.json'],
+    ['-filter', 'code == "NL" || code == "PE"'],
+    ['-buffer', '3km'],
+    ['-erase', 'states.json'],
+    ['-o', 'coasts.json'],
+  );
+  mapshaper(
+    ['-i', 'states.json', 'coasts.json', 'continent.json', 'combine-files'],
     ['-merge-layers', 'name=map'],
     CLEAN,
     ['-dissolve', 'code'],
