@@ -2,7 +2,7 @@ import rows from '../../../assets/boundaries/lines.json';
 import { JURISDICTIONS, UNKNOWN } from '../jurisdictions';
 import type { Jurisdiction } from '../jurisdictions';
 import { edgesOfPath } from './edges';
-import type { Box, Edge } from './edges';
+import type { Box } from './edges';
 import { decodePath } from './polyline';
 
 /** A row of the boundary file: a stretch of line, who lies on each hand, and its box. */
@@ -28,7 +28,7 @@ export interface Line extends Box {
 }
 
 interface LineShape {
-  edges: Edge[];
+  edges: Int32Array;
   firstY: number;
   lastY: number;
 }

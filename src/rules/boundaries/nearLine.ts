@@ -1,5 +1,4 @@
-import { edgesIn } from './cells';
-import type { Edge } from './edges';
+import { someEdgeNear } from './cells';
 import { isOnGlobe } from './locate';
 import { UNITS_PER_DEGREE } from './polyline';
 
@@ -11,29 +10,30 @@ const POLE = 90 * UNITS_PER_DEGREE;
 const ANTIMERIDIAN = 180 * UNITS_PER_DEGREE;
 
 /** The cut that parts the Aleutians at 180° has Alaska on both sides, so it is no line. */
-const isSeam = ({ x1, x2 }: Edge): boolean => x1 === x2 && Math.abs(x1) === ANTIMERIDIAN;
+const isSeam = (x1: number, x2: number): boolean => x1 === x2 && Math.abs(x1) === ANTIMERIDIAN;
 
-/** Over 2 km the ground is flat enough, once longitudes are shrunk by `xScale`. */
-function isInReach({ x1, y1, x2, y2 }: Edge, x: number, y: number, xScale: number): boolean {
-  const dx = (x2 - x1) * xScale;
-  const dy = y2 - y1;
-  const toX = (x - x1) * xScale;
-  const toY = y - y1;
-  const along = (toX * dx + toY * dy) / (dx * dx + dy * dy);
+/** Whether the edge from the origin to (dx, dy) comes within reach of (x, y). */
+function isInReach(dx: number, dy: number, x: number, y: number): boolean {
+  const along = (x * dx + y * dy) / (dx * dx + dy * dy);
   const nearest = along < 0 ? 0 : along > 1 ? 1 : along;
-  const gapX = toX - nearest * dx;
-  const gapY = toY - nearest * dy;
+  const gapX = x - nearest * dx;
+  const gapY = y - nearest * dy;
   return gapX * gapX + gapY * gapY <= REACH * REACH;
 }
 
+/** Over 2 km the ground is flat enough, once longitudes are shrunk by `xScale`. */
 function hasLineInReach(x: number, y: number, xScale: number): boolean {
-  const edges = edgesIn({
+  const box = {
     west: Math.max(Math.floor(x - REACH / xScale), -ANTIMERIDIAN),
     south: Math.max(Math.floor(y - REACH), -POLE),
     east: Math.min(Math.ceil(x + REACH / xScale), ANTIMERIDIAN),
     north: Math.min(Math.ceil(y + REACH), POLE),
-  });
-  return edges.some((edge) => isInReach(edge, x, y, xScale) && !isSeam(edge));
+  };
+  return someEdgeNear(
+    box,
+    (x1, y1, x2, y2) =>
+      isInReach((x2 - x1) * xScale, y2 - y1, (x - x1) * xScale, y - y1) && !isSeam(x1, x2),
+  );
 }
 
 /** Whether a point is within 2 km of any jurisdiction's line, its limit at sea included. */
