@@ -73,9 +73,9 @@ const NON_MEMBERS = {
 };
 
 /** Holds miles that fell in no jurisdiction until the driver assigns them. */
-export const UNKNOWN = 'ZZ';
+export const UNKNOWN: Jurisdiction = 'ZZ';
 
-const NAMES = { ...STATES, ...PROVINCES, ...NON_MEMBERS, [UNKNOWN]: 'Unknown' };
+const NAMES = { ...STATES, ...PROVINCES, ...NON_MEMBERS, ZZ: 'Unknown' };
 
 export type Jurisdiction = keyof typeof NAMES;
 

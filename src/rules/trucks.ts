@@ -1,0 +1,15 @@
+import type { Truck } from './records';
+
+/** `Unit 112`. */
+export const unitName = (truck: Truck): string => `Unit ${truck.unitNumber}`;
+
+/** `2021 Freightliner Cascadia`, or as much of that as is known. */
+export const describeTruck = ({ year, make, model }: Truck): string =>
+  [year, make, model].filter(Boolean).join(' ');
+
+/** The truck that a record belongs to. Foreign keys see to it that there is one. */
+export function truckOf(record: { truckId: string }, trucks: Truck[]): Truck {
+  const truck = trucks.find(({ id }) => id === record.truckId);
+  if (!truck) throw new Error('That truck no longer exists.');
+  return truck;
+}
