@@ -48,7 +48,8 @@ export function editTrip(trip: Trip, form: TripForm, { unit, fixedTimes, spareId
     route,
     notes,
   };
-  if (fixedTimes || !crossesQuarterEnd(form)) {
+  if (fixedTimes) return [withRows(edited, form.segments, unit)];
+  if (!crossesQuarterEnd(form)) {
     // Rows typed for the next quarter are kept, should the dates then move back inside one.
     return [withRows(edited, [...form.segments, ...form.nextQuarterSegments], unit)];
   }

@@ -13,7 +13,7 @@ export interface UsableFix extends Fix {
   accuracyM: number;
 }
 
-type Sighting = Position & { at: Instant };
+export type Sighting = Position & { at: Instant };
 
 const WORST_ACCURACY_M = 50;
 const TOP_SPEED_MPH = 90;

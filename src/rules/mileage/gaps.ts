@@ -5,6 +5,7 @@ import { UNKNOWN, type Jurisdiction } from '../jurisdictions';
 import type { Gap, Place, Segment, TrackPoint, Trip } from '../records';
 import { addMiles, moveMiles, segmentIn } from '../segments';
 import { milesBetween } from './distance';
+import type { Sighting } from './fixes';
 
 export const LONGEST_SILENCE = 10 * MINUTE;
 const MOVING_MILES = 0.5;
@@ -35,11 +36,16 @@ export function gapInJump(from: TrackPoint, to: TrackPoint): Gap | null {
   return miles > MOVING_MILES ? gapOf('jump', from, to, miles) : null;
 }
 
+/** Over ten minutes with no fix, during which the truck seems to have moved. */
+export const isMovingSilence = (from: Sighting, to: Sighting): boolean =>
+  to.at - from.at > LONGEST_SILENCE && milesBetween(from, to) > MOVING_MILES;
+
+export const silenceGap = (from: TrackPoint, to: TrackPoint, miles: number): Gap =>
+  gapOf('silence', from, to, miles);
+
 /** `miles` is what the hop counted, which may run from a little before `from`. */
 export function gapInHop(from: TrackPoint, to: TrackPoint, miles: number): Gap | null {
-  if (to.at - from.at > LONGEST_SILENCE && milesBetween(from, to) > MOVING_MILES) {
-    return gapOf('silence', from, to, miles);
-  }
+  if (isMovingSilence(from, to)) return silenceGap(from, to, miles);
   if (miles <= LONG_HOP_MILES) return null;
   const hop = gapOf('crossing', from, to, miles);
   return from.jurisdiction !== to.jurisdiction || sharesOf(hop).length > 0 ? hop : null;

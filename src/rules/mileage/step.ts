@@ -2,6 +2,7 @@
 import { MINUTE, SECOND, type Instant } from '../days';
 import { metersBetween } from './distance';
 import { agree, DRIFT_M, inTimeOrder, isUsable, type Fix, type UsableFix } from './fixes';
+import { isMovingSilence } from './gaps';
 import { countFrom, countTo, type Hop, type Tally } from './tally';
 
 const RIVALS_WIN_AFTER = 60 * SECOND;
@@ -73,12 +74,19 @@ function weigh(tracking: Tracking, fix: UsableFix, now: Instant): Step {
 }
 
 function weighAgainstHeld(tracking: Tracking, held: UsableFix, fix: UsableFix, now: Instant): Step {
-  const replaceHeld = (): Step => weigh({ ...tracking, held: null }, fix, now);
+  const { tally } = tracking;
+  const dropped = { ...tracking, held: null };
   // A fix dated in the future must not block the true ones that come after it.
-  if (fix.at <= held.at) return isAheadOfClock(held, now) ? replaceHeld() : wait(tracking);
+  if (fix.at <= held.at)
+    return isAheadOfClock(held, now) ? weigh(dropped, fix, now) : wait(tracking);
 
-  const fitsTheTrip = !tracking.tally || agree(tracking.tally.last, fix);
-  if (!agree(held, fix) && fitsTheTrip) return replaceHeld();
+  if (!agree(held, fix) && (!tally || agree(tally.last, fix))) {
+    const owing = tally && {
+      ...tally,
+      owesGap: tally.owesGap || isMovingSilence(tally.last, held),
+    };
+    return weigh({ ...dropped, tally: owing }, fix, now);
+  }
 
   const first = believe(tracking, [held]);
   const second = weigh(first.tracking, fix, now);

@@ -3,7 +3,7 @@ import { MINUTE, type Instant } from '../days';
 import type { Gap, TrackPoint } from '../records';
 import { milesBetween } from './distance';
 import { hasMoved, type UsableFix } from './fixes';
-import { gapAtEnd, gapInHop, gapInJump } from './gaps';
+import { gapAtEnd, gapInHop, gapInJump, silenceGap } from './gaps';
 
 // An auditor wants a reading every 10 minutes, parked or not.
 const PARKED_READING_EVERY = 5 * MINUTE;
@@ -15,6 +15,8 @@ export interface Tally {
   /** Where the last counted hop ended. The next is measured from here. */
   counted: TrackPoint;
   storedAt: Instant;
+  /** The fix that ended a moving silence was thrown out. The next hop is flagged in its place. */
+  owesGap?: boolean;
 }
 
 /** A point to store, with the miles that end there. A parked reading has none. */
@@ -53,11 +55,11 @@ export function countFrom(tally: Tally | null, fix: UsableFix, startedAt: Instan
 }
 
 /** Counts the hop to a fix that is believed. */
-export function countTo({ last, counted, storedAt }: Tally, fix: UsableFix): Counted {
+export function countTo({ last, counted, storedAt, owesGap }: Tally, fix: UsableFix): Counted {
   const point = pointOf(fix);
-  if (hasMoved(counted, fix)) {
+  if (owesGap || hasMoved(counted, fix)) {
     const miles = milesBetween(counted, point);
-    return arrive(point, miles, gapInHop(last, point, miles));
+    return arrive(point, miles, (owesGap ? silenceGap : gapInHop)(last, point, miles));
   }
   const due = point.at - storedAt >= PARKED_READING_EVERY;
   return {

@@ -1,4 +1,4 @@
-import Papa from 'papaparse';
+import { unparse } from 'papaparse';
 
 import { plainAmount } from '../format';
 import type { Report } from './report';
@@ -10,7 +10,7 @@ const FORMULA = /^(?!-\d+\.\d+$)[=+\-@\t\r]/;
 
 /** Rows as CSV lines. Text that a spreadsheet would run as a formula gets a leading apostrophe. */
 export const csvLines = (rows: Cell[][]): string =>
-  rows.length === 0 ? '' : `${Papa.unparse(rows, { escapeFormulae: FORMULA, newline: '\n' })}\n`;
+  rows.length === 0 ? '' : `${unparse(rows, { escapeFormulae: FORMULA, newline: '\n' })}\n`;
 
 export const reportCsv = ({ rows }: Report): string =>
   csvLines([
