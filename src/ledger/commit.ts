@@ -1,0 +1,47 @@
+import { ProRequired } from '@/rules/refusal';
+
+import type { Change, Topic, TruckQuarter } from './change';
+import { queued } from './queue';
+import { recheck } from './recheck';
+import { storedEntitlement } from './settings';
+import { inTransaction } from './sql';
+
+type Listener = (topics: ReadonlySet<Topic>) => void;
+
+const listeners = new Set<Listener>();
+
+export function onCommit(listener: Listener): () => void {
+  listeners.add(listener);
+  return () => listeners.delete(listener);
+}
+
+/**
+ * The one way to write. It checks Pro, does the work and updates the review items that the work
+ * touched, all in one transaction, and then tells readers.
+ */
+export async function commit<T>(
+  access: 'pro' | 'free',
+  work: (change: Change) => Promise<T>,
+): Promise<T> {
+  const scopes = new Map<string, TruckQuarter>();
+  const topics = new Set<Topic>();
+
+  const result = await queued((db) =>
+    inTransaction(db, async () => {
+      if (access === 'pro' && !(await storedEntitlement(db)).pro) throw new ProRequired();
+      const value = await work({
+        db,
+        announce: (topic) => topics.add(topic),
+        recheck(scope) {
+          scopes.set(`${scope.truckId} ${scope.quarter}`, scope);
+          topics.add('records');
+        },
+      });
+      for (const scope of scopes.values()) await recheck(db, scope);
+      return value;
+    }),
+  );
+
+  listeners.forEach((listener) => listener(topics));
+  return result;
+}

@@ -1,0 +1,90 @@
+import type { Database } from '@/lib/database';
+import type { Quarter } from '@/rules/quarters';
+import type { FuelPurchase } from '@/rules/records';
+
+import type { Change, TruckQuarter } from './change';
+import { all, IN_QUARTER, one, put, run, type Value } from './sql';
+
+type PurchaseRow = Omit<FuelPurchase, 'receipt'> & { receipt: string | null };
+
+async function purchasesWhere(
+  db: Database,
+  clause: string,
+  ...values: Value[]
+): Promise<FuelPurchase[]> {
+  const rows = await all<PurchaseRow>(
+    db,
+    `SELECT *,
+       (SELECT json_object('id', id, 'fileUri', fileUri, 'mimeType', mimeType, 'bytes', bytes,
+          'capturedAt', capturedAt, 'lost', json(iif(lost, 'true', 'false')))
+        FROM receipts WHERE fuelPurchaseId = purchases.id) AS receipt
+     FROM purchases WHERE ${clause}`,
+    ...values,
+  );
+  return rows.map((row) => ({ ...row, receipt: JSON.parse(row.receipt ?? 'null') }));
+}
+
+/** Newest first. */
+export const purchasesInQuarter = (
+  db: Database,
+  quarter: Quarter,
+  truckId: string | null,
+): Promise<FuelPurchase[]> =>
+  purchasesWhere(db, `${IN_QUARTER} ORDER BY date DESC, rowid DESC`, quarter, truckId);
+
+export const purchaseById = async (db: Database, id: string): Promise<FuelPurchase | null> =>
+  (await purchasesWhere(db, 'id = ?', id))[0] ?? null;
+
+/** Whether saving would make it the twin of another. One that was saved as a twin already isn't asked about again. */
+export async function makesTwin(
+  db: Database,
+  purchase: Omit<FuelPurchase, 'receipt'>,
+): Promise<boolean> {
+  const { id, truckId, date, jurisdiction, fuelType, gallons } = purchase;
+  const alike = await purchasesWhere(
+    db,
+    'truckId = ? AND date = ? AND jurisdiction = ? AND fuelType = ? AND gallons = ?',
+    truckId,
+    date,
+    jurisdiction,
+    fuelType,
+    gallons,
+  );
+  return alike.length > 0 && alike.every((other) => other.id !== id);
+}
+
+export type Seller = Pick<FuelPurchase, 'vendor' | 'sellerAddress' | 'jurisdiction'>;
+
+/** The last few vendors, newest first. */
+export const recentSellers = (db: Database): Promise<Seller[]> =>
+  all<Seller>(
+    db,
+    `SELECT vendor, sellerAddress, jurisdiction FROM
+       (SELECT rowid AS entered, * FROM purchases ORDER BY rowid DESC LIMIT 50)
+     WHERE vendor <> '' GROUP BY vendor ORDER BY max(entered) DESC LIMIT 3`,
+  );
+
+// The truck and quarter that a purchase is leaving are checked too.
+async function recheckStored(change: Change, id: string): Promise<void> {
+  const stored = await one<TruckQuarter>(
+    change.db,
+    'SELECT truckId, quarter FROM purchases WHERE id = ?',
+    id,
+  );
+  if (stored) change.recheck(stored);
+}
+
+export async function putPurchase(change: Change, purchase: FuelPurchase): Promise<void> {
+  const { db } = change;
+  const { receipt, ...row } = purchase;
+  await recheckStored(change, row.id);
+  await put(db, 'purchases', row);
+  await run(db, 'DELETE FROM receipts WHERE fuelPurchaseId = ?', row.id);
+  if (receipt) await put(db, 'receipts', { ...receipt, fuelPurchaseId: row.id });
+  change.recheck(purchase);
+}
+
+export async function removePurchase(change: Change, id: string): Promise<void> {
+  await recheckStored(change, id);
+  await run(change.db, 'DELETE FROM purchases WHERE id = ?', id);
+}

@@ -1,0 +1,73 @@
+import type { Database } from '@/lib/database';
+import type { Quarter } from '@/rules/quarters';
+import type { ListedItem, ReviewItem } from '@/rules/review/items';
+
+import type { Change } from './change';
+import { all, IN_QUARTER, run, type Value } from './sql';
+
+const COLUMNS = 'reviewItems.id, recordType, recordId, reason, state, note, finding';
+
+const LISTED = `(
+  SELECT ${COLUMNS}, truckId, unitNumber, day, quarter, NULL AS vendor
+  FROM reviewItems JOIN trips ON trips.id = tripId JOIN trucks ON trucks.id = truckId
+  UNION ALL
+  SELECT ${COLUMNS}, truckId, unitNumber, date, quarter, vendor
+  FROM reviewItems JOIN purchases ON purchases.id = purchaseId JOIN trucks ON trucks.id = truckId
+)`;
+
+async function items<Item extends ReviewItem>(
+  db: Database,
+  sql: string,
+  ...values: Value[]
+): Promise<Item[]> {
+  const rows = await all<Item & { finding: string }>(db, sql, ...values);
+  return rows.map((row) => ({ ...row, finding: JSON.parse(row.finding) }));
+}
+
+/** In every state, newest first. */
+export const itemsInQuarter = (
+  db: Database,
+  quarter: Quarter,
+  truckId: string | null,
+): Promise<ListedItem[]> =>
+  items(db, `SELECT * FROM ${LISTED} WHERE ${IN_QUARTER} ORDER BY day DESC, id`, quarter, truckId);
+
+export const itemsOfRecords = (db: Database, recordIds: string[]): Promise<ReviewItem[]> =>
+  items(
+    db,
+    `SELECT ${COLUMNS} FROM reviewItems
+     WHERE tripId IN (SELECT value FROM json_each(?1)) OR purchaseId IN (SELECT value FROM json_each(?1))`,
+    JSON.stringify(recordIds),
+  );
+
+export interface OpenCount {
+  quarter: Quarter;
+  count: number;
+}
+
+/** Only the quarters that have any, newest first. */
+export const openItemCounts = (db: Database, truckId: string | null): Promise<OpenCount[]> =>
+  all<OpenCount>(
+    db,
+    `SELECT quarter, count(*) AS count FROM ${LISTED}
+     WHERE state = 'open' AND truckId = coalesce(?, truckId) GROUP BY quarter ORDER BY quarter DESC`,
+    truckId,
+  );
+
+/** A null note keeps the one that is there. A resolved item stays resolved. */
+export async function setItemState(
+  change: Change,
+  id: string,
+  state: 'open' | 'dismissed',
+  note: string | null,
+): Promise<void> {
+  const { db } = change;
+  await run(
+    db,
+    `UPDATE reviewItems SET state = ?, note = coalesce(?, note) WHERE id = ? AND state <> 'resolved'`,
+    state,
+    note,
+    id,
+  );
+  (await items<ListedItem>(db, `SELECT * FROM ${LISTED} WHERE id = ?`, id)).forEach(change.recheck);
+}
