@@ -1,0 +1,18 @@
+import { commit } from '@/ledger/commit';
+import { eraseRecords, scrubFile } from '@/ledger/erase';
+import { queued } from '@/ledger/queue';
+import { removeAllFiles } from '@/lib/files';
+
+import { scheduleReminders } from './reminders';
+import { followGps } from './tracking/followGps';
+import { forgetUnsavedFixes } from './tracking/unsavedFixes';
+
+/** Removes every record, file and setting, and stops tracking and reminders. Pro is kept. */
+export async function deleteAllData(): Promise<void> {
+  await commit('free', eraseRecords);
+  forgetUnsavedFixes();
+  await followGps();
+  await scheduleReminders();
+  await removeAllFiles();
+  await queued(scrubFile);
+}

@@ -1,0 +1,54 @@
+import { clearLiveTrip, liveTrip, type LiveTrip } from '@/ledger/liveTrip';
+import { queued } from '@/ledger/queue';
+import { putTrip } from '@/ledger/trips';
+import { allTrucks } from '@/ledger/trucks';
+import { now } from '@/lib/clock';
+import type { Database } from '@/lib/database';
+import type { Tenths } from '@/rules/amounts';
+import { odometerSchema, typedOdometer } from '@/rules/forms/tripForm';
+import { gapAtEnd } from '@/rules/mileage/gaps';
+import { lastStep } from '@/rules/mileage/step';
+import { endTrip } from '@/rules/trips';
+import { truckOf } from '@/rules/trucks';
+
+import { askForFix, followGps } from './followGps';
+import { recordStep } from './recordStep';
+import { countFixes } from './takeFixes';
+import { commitFixes } from './unsavedFixes';
+
+export const odometerAtStart = ({ earlierParts, trip }: LiveTrip): Tenths | null =>
+  (earlierParts[0] ?? trip).startOdometer;
+
+async function readEndOdometer(db: Database, typed: string): Promise<Tenths | null> {
+  const live = await liveTrip(db);
+  if (!live) return null;
+  const unit = truckOf(live.trip, await allTrucks(db)).odometerUnit;
+  return typedOdometer(odometerSchema(unit, odometerAtStart(live)).validateSync(typed), unit);
+}
+
+/** Ends the live trip and gives its id, or null if none was running. If it can't be saved, it keeps running. */
+export async function stopTrip(odometer: string): Promise<string | null> {
+  const endOdometer = await queued(readEndOdometer, odometer);
+
+  const tripId = await commitFixes(await askForFix(), async (change, fixes) => {
+    const live = await countFixes(change, fixes);
+    if (!live) return null;
+
+    const step = lastStep(live.tracking);
+    const last = step.tracking.tally?.last ?? { at: live.tracking.startedAt };
+    // The phone's clock may run behind the satellites'.
+    const endedAt = Math.max(now(), last.at);
+    const { trip } = await recordStep(change, live, step, endedAt);
+    const gap = gapAtEnd('stop', last, { at: endedAt });
+
+    await clearLiveTrip(change);
+    await putTrip(
+      change,
+      endTrip({ ...trip, endOdometer, gaps: gap ? [...trip.gaps, gap] : trip.gaps }, endedAt),
+    );
+    return trip.id;
+  });
+
+  await followGps();
+  return tripId;
+}
