@@ -6,7 +6,11 @@ const standIns = Object.fromEntries(
     .filter((file) => file.startsWith('expo-'))
     .map((file) => [`^${file.replace(/\.tsx?$/, '')}$`, `<rootDir>/dev/phone/${file}`]),
 );
-const moduleNameMapper = { '^@/(.*)$': '<rootDir>/src/$1', ...standIns };
+const moduleNameMapper = {
+  '\\.(ttf|png)$': '<rootDir>/test/support/asset.js',
+  '^@/(.*)$': '<rootDir>/src/$1',
+  ...standIns,
+};
 
 module.exports = {
   testTimeout: 120_000,

@@ -1,0 +1,52 @@
+import { openTrip } from '@/actions/tracking/startTrip';
+import { stopTrip } from '@/actions/tracking/stopTrip';
+import { takeFixes } from '@/actions/tracking/takeFixes';
+import type { Instant } from '@/rules/days';
+import { isAccurate, type Fix } from '@/rules/mileage/fixes';
+
+import { setClock } from '../clock';
+
+const usableTimes = (fixes: Fix[]): Instant[] =>
+  fixes
+    .filter(isAccurate)
+    .map((fix) => fix.at)
+    .filter(Number.isFinite);
+
+const latest = (times: Instant[]): Instant => times.reduce((a, b) => Math.max(a, b));
+
+/** From the first fix of usable accuracy to the latest. */
+export function driveTimes(fixes: Fix[]): { startedAt: Instant; endedAt: Instant } {
+  const times = usableTimes(fixes);
+  if (times.length === 0)
+    throw new Error('no row has an ISO 8601 time and an accuracy of 50 m or better');
+  return { startedAt: times[0], endedAt: latest(times) };
+}
+
+interface Options {
+  odometers?: [start: string, end: string];
+  batchSize?: number;
+  /** Runs before each batch, and ends the drive early by answering false. */
+  keepGoing?: () => Promise<boolean>;
+}
+
+/** Records a drive as one trip through the real actions, with the app's clock following the fixes. */
+export async function recordDrive(
+  truckId: string,
+  fixes: Fix[],
+  options: Options = {},
+): Promise<string | null> {
+  const { odometers = ['', ''], batchSize = 10, keepGoing } = options;
+  let clock = driveTimes(fixes).startedAt;
+  try {
+    setClock(clock);
+    await openTrip(truckId, odometers[0]);
+    for (let sent = 0; sent < fixes.length && (await keepGoing?.()) !== false; sent += batchSize) {
+      const batch = fixes.slice(sent, sent + batchSize);
+      setClock((clock = latest([clock, ...usableTimes(batch)])));
+      await takeFixes(batch);
+    }
+    return await stopTrip(odometers[1]);
+  } finally {
+    setClock(null);
+  }
+}
