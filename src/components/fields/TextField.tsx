@@ -64,7 +64,7 @@ function TextBox({
         }}
         textAlignVertical={input.multiline ? 'top' : 'center'}
         className={input.multiline ? 'max-h-48 min-h-24 py-3' : 'py-2'}
-        style={beside ? { textAlign: 'right' } : undefined}
+        style={beside ? { textAlign: 'right', fontVariant: ['tabular-nums'] } : undefined}
         {...input}
       />
       {suffix ? (
