@@ -12,7 +12,7 @@ const STORE_PATIENCE = 10 * SECOND;
 // The store may ask for a password first.
 const RESTORE_PATIENCE = 2 * MINUTE;
 
-export const STORE_UNAVAILABLE = 'The store is unavailable. Check your connection and try again.';
+const STORE_UNAVAILABLE = 'The store is unavailable. Check your connection and try again.';
 
 async function askStore<T>(
   ask: (billing: Billing) => Promise<T>,

@@ -1,4 +1,4 @@
 import { now, timeZone } from '@/lib/clock';
 import { dayAt, type Day } from '@/rules/days';
 
-export const today = (): Day => dayAt(now(), timeZone());
+export const today = (zone: string = timeZone()): Day => dayAt(now(), zone);

@@ -15,9 +15,9 @@ import { moveMiles } from '@/rules/segments';
 import { endTrip, newTrip, replacePart } from '@/rules/trips';
 import { truckOf } from '@/rules/trucks';
 
-/** A manual trip that begins and ends now. It isn't stored until `saveTrip`. */
-export const blankTrip = (id: string, truckId: string): Trip =>
-  endTrip(newTrip({ id, truckId, mode: 'manual', startedAt: now(), timeZone: timeZone() }), now());
+/** A manual trip that begins and ends at one time. It isn't stored until `saveTrip`. */
+export const blankTrip = (id: string, truckId: string, at: Instant = now()): Trip =>
+  endTrip(newTrip({ id, truckId, mode: 'manual', startedAt: at, timeZone: timeZone() }), at);
 
 async function stoppedTrip({ db }: Change, id: string): Promise<Trip | null> {
   const trip = await tripById(db, id);

@@ -1,20 +1,20 @@
+export { ReadOnlyBanner } from './access/ReadOnlyBanner';
+export { useUnlock } from './access/useUnlock';
+export { useWithPro } from './access/useWithPro';
 export { CountBadge } from './badges/CountBadge';
 export { IconTile } from './badges/IconTile';
 export { JurisdictionBadge } from './badges/JurisdictionBadge';
 export { StatusChip } from './badges/StatusChip';
 export { UnitPlate } from './badges/UnitPlate';
-
 export { Icon, type IconName } from './base/Icon';
 export { Pressable } from './base/Pressable';
 export { Text } from './base/Text';
 export type { Tone } from './base/tones';
-
 export { AddPill } from './buttons/AddPill';
 export { Button, type Action } from './buttons/Button';
 export { ButtonRow } from './buttons/ButtonRow';
 export { ChipButton } from './buttons/ChipButton';
 export { IconButton } from './buttons/IconButton';
-
 export { Choice } from './choices/Choice';
 export { FilterPill } from './choices/FilterPill';
 export type { Option } from './choices/option';
@@ -22,20 +22,19 @@ export { QuarterBar } from './choices/QuarterBar';
 export { SegmentedControl } from './choices/SegmentedControl';
 export { SwitchRow } from './choices/SwitchRow';
 export { UnderlineTabs } from './choices/UnderlineTabs';
-
 export { Banner } from './feedback/Banner';
 export { EmptyState } from './feedback/EmptyState';
 export { FailedState } from './feedback/FailedState';
+export { Loaded } from './feedback/Loaded';
 export { LoadingState } from './feedback/LoadingState';
 export { ProgressBar } from './feedback/ProgressBar';
-
+export { showFailure, useTask } from './feedback/useTask';
 export { DateField, TimeField } from './fields/DateTimeFields';
 export { FieldNote } from './fields/FieldNote';
-export { JurisdictionField, type JurisdictionFieldProps } from './fields/JurisdictionField';
+export { JurisdictionField } from './fields/JurisdictionField';
 export { SearchField } from './fields/SearchField';
 export { SelectField } from './fields/SelectField';
 export { NumberField, TextField } from './fields/TextField';
-
 export { Band } from './layout/Band';
 export { Card } from './layout/Card';
 export { Columns } from './layout/Columns';
@@ -44,14 +43,13 @@ export { Logo } from './layout/Logo';
 export { Screen } from './layout/Screen';
 export { ScrollBody } from './layout/ScrollBody';
 export { SectionTitle } from './layout/SectionTitle';
-
 export { DayList } from './lists/DayList';
 export { ListHeading } from './lists/ListHeading';
 export { Row } from './lists/Row';
-
+export { PendingScreen } from './navigation/PendingScreen';
 export { ScreenBoundary } from './navigation/ScreenBoundary';
 export { useLeaveGuard } from './navigation/useLeaveGuard';
-
+export { askForText } from './overlay/askForText';
 export { confirm } from './overlay/confirm';
 export { useDismissGuard } from './overlay/dismissal';
 export { closeOverlays, type Close } from './overlay/layers';
@@ -59,11 +57,21 @@ export { openSheet } from './overlay/openSheet';
 export { openViewer } from './overlay/openViewer';
 export { OverlayHost } from './overlay/OverlayHost';
 export { toast } from './overlay/toast';
-
 export { jurisdictionGroups } from './pickers/jurisdictionGroups';
 export { pickJurisdiction } from './pickers/pickJurisdiction';
 export { pickOption } from './pickers/pickOption';
-
+export { ReminderFields, type SettingsEditor } from './preferences/ReminderFields';
+export { VOLUME_UNITS } from './preferences/volumeUnits';
+export { askForNote } from './records/askForNote';
+export { ItemBanner } from './records/ItemBanner';
+export { QuarterHeader, ShownQuarterBar } from './records/QuarterHeader';
+export { TruckFields } from './records/TruckFields';
+export { truckOptions } from './records/truckOptions';
+export { useAddRecord } from './records/useAddRecord';
+export { useRecordForm } from './records/useRecordForm';
+export { useTruckForm } from './records/useTruckForm';
 export { useColors, useLargeText, useScheme, useTextScale, type ThemeChoice } from './theme/theme';
 export { ThemeRoot } from './theme/ThemeRoot';
 export { useFontsReady } from './theme/useFontsReady';
+export { LocationBanner } from './tracking/LocationBanner';
+export { OdometerForm } from './tracking/OdometerForm';

@@ -10,6 +10,11 @@ type Listener = (topics: ReadonlySet<Topic>) => void;
 
 const listeners = new Set<Listener>();
 
+let commits = 0;
+
+/** Tells a reader whether anything has been written since it last read. */
+export const commitCount = (): number => commits;
+
 export function onCommit(listener: Listener): () => void {
   listeners.add(listener);
   return () => listeners.delete(listener);
@@ -42,6 +47,7 @@ export async function commit<T>(
     }),
   );
 
+  commits++;
   listeners.forEach((listener) => listener(topics));
   return result;
 }

@@ -55,13 +55,13 @@ export async function makesTwin(
 
 export type Seller = Pick<FuelPurchase, 'vendor' | 'sellerAddress' | 'jurisdiction'>;
 
-/** The last few vendors, newest first. */
+/** The last two vendors, newest first. */
 export const recentSellers = (db: Database): Promise<Seller[]> =>
   all<Seller>(
     db,
     `SELECT vendor, sellerAddress, jurisdiction FROM
        (SELECT rowid AS entered, * FROM purchases ORDER BY rowid DESC LIMIT 50)
-     WHERE vendor <> '' GROUP BY vendor ORDER BY max(entered) DESC LIMIT 3`,
+     WHERE vendor <> '' GROUP BY vendor ORDER BY max(entered) DESC LIMIT 2`,
   );
 
 // The truck and quarter that a purchase is leaving are checked too.

@@ -2,7 +2,7 @@ import type { Database } from '@/lib/database';
 import type { Quarter } from '@/rules/quarters';
 import type { ListedItem, ReviewItem } from '@/rules/review/items';
 
-import type { Change } from './change';
+import type { Change, TruckQuarter } from './change';
 import { all, IN_QUARTER, run, type Value } from './sql';
 
 const COLUMNS = 'reviewItems.id, recordType, recordId, reason, state, note, finding';
@@ -31,6 +31,15 @@ export const itemsInQuarter = (
   truckId: string | null,
 ): Promise<ListedItem[]> =>
   items(db, `SELECT * FROM ${LISTED} WHERE ${IN_QUARTER} ORDER BY day DESC, id`, quarter, truckId);
+
+/** What a record's own screen shows: its open and dismissed items. */
+export async function standingItems(
+  db: Database,
+  record: TruckQuarter & { id: string },
+): Promise<ListedItem[]> {
+  const listed = await itemsInQuarter(db, record.quarter, record.truckId);
+  return listed.filter((item) => item.recordId === record.id && item.state !== 'resolved');
+}
 
 export const itemsOfRecords = (db: Database, recordIds: string[]): Promise<ReviewItem[]> =>
   items(

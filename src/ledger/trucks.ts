@@ -20,6 +20,19 @@ export async function truckHasRecords(db: Database, truckId: string): Promise<bo
   return (await one(db, sql, truckId)) !== null;
 }
 
+export interface TruckProfile {
+  /** Null for a truck that is yet to be added. */
+  truck: Truck | null;
+  hasRecords: boolean;
+  fleet: Truck[];
+}
+
+export async function truckProfile(db: Database, truckId: string | null): Promise<TruckProfile> {
+  const fleet = await allTrucks(db);
+  const truck = fleet.find(({ id }) => id === truckId) ?? null;
+  return { truck, hasRecords: truck !== null && (await truckHasRecords(db, truck.id)), fleet };
+}
+
 /** The active truck that was driven or fueled most recently. */
 export async function lastUsedTruckId(db: Database): Promise<string | null> {
   const row = await one<{ id: string }>(

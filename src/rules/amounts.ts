@@ -17,6 +17,8 @@ export const toHundredths = (miles: number): Hundredths => Math.round(miles * 10
 
 export const kmToMiles = (km: Hundredths): Hundredths => divide(km * 1_000_000, 1_609_344);
 export const milesToKm = (miles: Hundredths): Hundredths => divide(miles * 1_609_344, 1_000_000);
+export const milesIn = (unit: DistanceUnit, miles: Hundredths): Hundredths =>
+  unit === 'km' ? milesToKm(miles) : miles;
 
 export const litersToGallons = (liters: Thousandths): Thousandths =>
   divide(liters * 100_000, 378_541);

@@ -52,6 +52,13 @@ export const formatClockTime = (time: ClockTime): string => onCalendar(time).toF
 export const formatTime = (at: Instant, zone: string): string =>
   formatClockTime(clockTimeAt(at, zone));
 
+/** `Dec 15, 7:14 AM to 7:52 AM`. */
+export function formatTimes(from: Instant, to: Instant, zone: string): string {
+  const withDay = (at: Instant): string => `${formatDay(dayAt(at, zone))}, ${formatTime(at, zone)}`;
+  const sameDay = dayAt(from, zone) === dayAt(to, zone);
+  return `${withDay(from)} to ${sameDay ? formatTime(to, zone) : withDay(to)}`;
+}
+
 /** `2026-12-17T06:42:00-06:00`. */
 export const formatTimestamp = (at: Instant, zone: string): string =>
   inZone(at, zone).toFormat("yyyy-MM-dd'T'HH:mm:ssZZ");

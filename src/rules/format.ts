@@ -1,5 +1,8 @@
 import type { Cents, DistanceUnit, Hundredths, Tenths, Thousandths, VolumeUnit } from './amounts';
 
+export const DISTANCE_NAMES: Record<DistanceUnit, string> = { mi: 'Miles', km: 'Kilometers' };
+export const VOLUME_NAMES: Record<VolumeUnit, string> = { gal: 'Gallons', L: 'Liters' };
+
 /** `1234.50`, for files. `places` is how many of the whole number's digits are decimals. */
 export const plainAmount = (amount: number, places: number): string =>
   (amount / 10 ** places).toFixed(places);

@@ -1,4 +1,5 @@
-import { addDays, dayAt, formatDay, instantOf, type Day, type Instant } from './days';
+import { addDays, dayAt, daysBetween, formatDay, instantOf, type Day, type Instant } from './days';
+import { countOf } from './format';
 
 /** `2026-Q4`. Quarters sort as text. */
 export type Quarter = string;
@@ -37,3 +38,10 @@ export const formatQuarter = (quarter: Quarter): string =>
 /** `Oct 1 – Dec 31`. */
 export const formatQuarterDays = (quarter: Quarter): string =>
   `${formatDay(firstDayOf(quarter))} – ${formatDay(lastDayOf(quarter))}`;
+
+/** `13 days left`. */
+export function timeLeftIn(quarter: Quarter, today: Day): string {
+  const days = daysBetween(today, lastDayOf(quarter));
+  if (days < 0) return 'Quarter ended';
+  return days === 0 ? 'Ends today' : `${countOf(days, 'day')} left`;
+}

@@ -22,8 +22,8 @@ export interface Settings {
   /** Guided Setup opens by itself only once, whether or not it is answered. */
   setupOffered: boolean;
   setupDone: boolean;
-  /** The system can't say whether background location was asked for and refused. */
-  backgroundLocationOffered: boolean;
+  /** Background location and GPS alerts are offered once, at the first Start. */
+  trackingExtrasOffered: boolean;
 }
 
 export const DEFAULT_SETTINGS: Settings = {
@@ -42,7 +42,7 @@ export const DEFAULT_SETTINGS: Settings = {
   theme: 'system',
   setupOffered: false,
   setupDone: false,
-  backgroundLocationOffered: false,
+  trackingExtrasOffered: false,
 };
 
 /** These shape the records themselves. Every other setting can be changed without Pro. */

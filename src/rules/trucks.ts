@@ -1,4 +1,5 @@
-import type { Truck } from './records';
+import type { DistanceUnit } from './amounts';
+import type { Trip, Truck } from './records';
 
 /** `Unit 112`. */
 export const unitName = (truck: Truck): string => `Unit ${truck.unitNumber}`;
@@ -13,3 +14,9 @@ export function truckOf(record: { truckId: string }, trucks: Truck[]): Truck {
   if (!truck) throw new Error('That truck no longer exists.');
   return truck;
 }
+
+/** The unit to total trips in: kilometers only when all of their trucks read them. */
+export const sharedUnit = (trips: Trip[], trucks: Truck[]): DistanceUnit =>
+  trips.length > 0 && trips.every((trip) => truckOf(trip, trucks).odometerUnit === 'km')
+    ? 'km'
+    : 'mi';

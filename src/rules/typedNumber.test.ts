@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { formatAmount, shortAmount } from './format';
 import { COST_LIMITS, distanceLimits, odometerLimits, QUANTITY_LIMITS } from './forms/fields';

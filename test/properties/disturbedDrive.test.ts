@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { simulateDrive, withDeadZone } from '../../dev/drives/simulate';
 import { sqlite } from '../../dev/phone';

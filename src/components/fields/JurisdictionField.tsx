@@ -3,19 +3,13 @@ import type { FieldValues } from 'react-hook-form';
 
 import { jurisdictionName, type Jurisdiction } from '@/rules/jurisdictions';
 
-import type { JurisdictionOffer } from '../pickers/jurisdictionGroups';
 import { pickJurisdiction } from '../pickers/pickJurisdiction';
 import { Bound, type Binding } from './Bound';
 import { PickerBox, type PickerLook } from './PickerBox';
 
-export type JurisdictionFieldProps<Form extends FieldValues> = PickerLook &
-  JurisdictionOffer &
-  Binding<Jurisdiction, Form, null>;
+type Props<Form extends FieldValues> = PickerLook & Binding<Jurisdiction, Form, null>;
 
-export function JurisdictionField<Form extends FieldValues>(
-  props: JurisdictionFieldProps<Form>,
-): ReactNode {
-  const { label, leading, exclude } = props;
+export function JurisdictionField<Form extends FieldValues>(props: Props<Form>): ReactNode {
   return (
     <Bound<Jurisdiction, Form, null> to={props}>
       {(state) => (
@@ -23,7 +17,7 @@ export function JurisdictionField<Form extends FieldValues>(
           {...props}
           {...state}
           shown={state.value ? jurisdictionName(state.value) : undefined}
-          pick={() => pickJurisdiction({ title: label, leading, exclude, selected: state.value })}
+          pick={() => pickJurisdiction({ title: props.label, selected: state.value })}
         />
       )}
     </Bound>

@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { SectionList } from 'react-native';
 
 import { formatDay, type Day } from '@/rules/days';
+import { groupBy } from '@/rules/lists';
 
 import { ADD_PILL_ROOM } from '../buttons/AddPill';
 import { ScrollBody } from '../layout/ScrollBody';
@@ -16,20 +17,6 @@ interface Props<Item> {
   renderItem: (item: Item) => ReactElement;
   header?: ReactElement;
   empty: ReactNode;
-}
-
-function groupByDay<Item>(
-  items: readonly Item[],
-  dayOf: (item: Item) => Day,
-): { key: Day; data: Item[] }[] {
-  const days = new Map<Day, Item[]>();
-  for (const item of items) {
-    const day = dayOf(item);
-    const group = days.get(day);
-    if (group) group.push(item);
-    else days.set(day, [item]);
-  }
-  return Array.from(days, ([key, data]) => ({ key, data }));
 }
 
 /** A virtualized list under day headings. It goes in a `Screen` with `scroll={false}`. */
@@ -51,7 +38,7 @@ export function DayList<Item extends { id: string }>({
   }
   return (
     <SectionList
-      sections={groupByDay(items, dayOf)}
+      sections={Array.from(groupBy(items, dayOf), ([key, data]) => ({ key, data }))}
       keyExtractor={(item) => item.id}
       renderItem={({ item }) => renderItem(item)}
       renderSectionHeader={({ section }) => (

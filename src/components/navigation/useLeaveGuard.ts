@@ -16,6 +16,8 @@ export function useLeaveGuard(unsaved: boolean): (go?: () => void) => void {
   });
 
   return (go = navigation.goBack) => {
+    // A second tap, while the screen slides away, must not leave the one under it too.
+    if (saved.current) return;
     saved.current = true;
     go();
   };

@@ -10,6 +10,7 @@ import {
 export interface JurisdictionOffer {
   /** Shown first: the home base and the regular ones. */
   leading?: readonly Jurisdiction[];
+  leadingTitle?: string;
   /** Not offered, such as those a trip already has. */
   exclude?: readonly Jurisdiction[];
 }
@@ -22,14 +23,14 @@ interface Group {
 /** The groups to list for what was typed. Each jurisdiction is in one, and none is empty. */
 export function jurisdictionGroups(
   typed: string,
-  { leading = [], exclude = [] }: JurisdictionOffer,
+  { leading = [], leadingTitle = 'Your jurisdictions', exclude = [] }: JurisdictionOffer,
 ): Group[] {
   const offered = (code: Jurisdiction): boolean => code !== UNKNOWN && !exclude.includes(code);
   const others = (codes: Jurisdiction[]): Jurisdiction[] =>
     codes.filter((code) => offered(code) && !leading.includes(code));
 
   const all = [
-    { title: 'Your jurisdictions', codes: [...new Set(leading)].filter(offered) },
+    { title: leadingTitle, codes: [...new Set(leading)].filter(offered) },
     { title: 'United States', codes: others(US_STATES) },
     { title: 'Canada', codes: others(CANADIAN_PROVINCES) },
     { title: 'Non-IFTA', codes: others(NON_IFTA) },

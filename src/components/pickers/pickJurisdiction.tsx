@@ -2,6 +2,8 @@ import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { jurisdictionName, type Jurisdiction } from '@/rules/jurisdictions';
+import { usualJurisdictions } from '@/rules/settings';
+import { useSettings } from '@/state/settings';
 
 import { JurisdictionBadge } from '../badges/JurisdictionBadge';
 import { EmptyState } from '../feedback/EmptyState';
@@ -12,7 +14,7 @@ import { openSheet } from '../overlay/openSheet';
 import { jurisdictionGroups, type JurisdictionOffer } from './jurisdictionGroups';
 import { OptionRow } from './OptionRow';
 
-interface Request extends JurisdictionOffer {
+interface Request extends Pick<JurisdictionOffer, 'exclude'> {
   title?: string;
   selected?: Jurisdiction | null;
 }
@@ -21,9 +23,9 @@ interface Props extends Request {
   onPick: (code: Jurisdiction) => void;
 }
 
-function JurisdictionList({ selected, onPick, ...offer }: Props): ReactNode {
+function JurisdictionList({ selected, onPick, exclude }: Props): ReactNode {
   const [typed, setTyped] = useState('');
-  const groups = jurisdictionGroups(typed, offer);
+  const groups = jurisdictionGroups(typed, { leading: usualJurisdictions(useSettings()), exclude });
 
   function pickBestMatch(): void {
     if (typed.trim() && groups.length > 0) onPick(groups[0].codes[0]);

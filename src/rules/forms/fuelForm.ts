@@ -82,14 +82,20 @@ export const fuelSchema = (context: FormContext): ObjectSchema<FuelForm> =>
       ),
   });
 
+/** Each is null until it can be read. */
+export const typedAmounts = (form: FuelForm): Record<'quantity' | 'totalCost', number | null> => ({
+  quantity: readNumber(form.quantity, field.QUANTITY_LIMITS[form.unit]).amount,
+  totalCost: readNumber(form.totalCost, field.COST_LIMITS).amount,
+});
+
 export function purchaseFromForm(
   id: string,
   typed: FuelForm,
   context: FormContext,
 ): Omit<FuelPurchase, 'receipt'> {
   const form = fuelSchema(context).validateSync(typed, { stripUnknown: true });
-  const quantity = Number(readNumber(form.quantity, field.QUANTITY_LIMITS[form.unit]).amount);
-  const totalCost = Number(readNumber(form.totalCost, field.COST_LIMITS).amount);
+  const amounts = typedAmounts(form);
+  const [quantity, totalCost] = [Number(amounts.quantity), Number(amounts.totalCost)];
   const gallons = form.unit === 'L' ? litersToGallons(quantity) : quantity;
   return {
     ...form,

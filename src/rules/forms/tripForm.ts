@@ -58,6 +58,24 @@ export function tripFormOf(trip: Trip, unit: DistanceUnit): TripForm {
   };
 }
 
+/** For a move to a truck with the other unit: stored distances are converted, and newly typed ones left. */
+export function convertStoredRows(
+  rows: SegmentRow[],
+  trip: Trip,
+  from: DistanceUnit,
+  to: DistanceUnit,
+): SegmentRow[] {
+  const [before, after] = [from, to].map((unit) => tripFormOf(trip, unit).segments);
+  return rows.map(
+    (row) =>
+      after[
+        before.findIndex(
+          (stored) => stored.jurisdiction === row.jurisdiction && stored.distance === row.distance,
+        )
+      ] ?? row,
+  );
+}
+
 /** GPS recorded these times, or they meet another part of the trip at midnight. */
 export const hasFixedTimes = (haul: Trip[]): boolean => haul.length > 1 || haul[0]?.mode === 'gps';
 

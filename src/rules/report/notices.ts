@@ -30,7 +30,8 @@ function odometerNotice(gap: OdometerGap): Notice {
 
 export function noticesOf(records: QuarterRecords, mpg: Hundredths | null): Notice[] {
   const { quarter, trucks, trips, earlierTrips, purchases } = records;
-  const notices = trucks
+  const notices: Notice[] = [];
+  const odometerNotices = trucks
     .flatMap((truck) => {
       const own = (trip: Trip): boolean => trip.truckId === truck.id;
       return odometerGaps(truck, [...earlierTrips.filter(own), ...trips.filter(own)]);
@@ -66,5 +67,5 @@ export function noticesOf(records: QuarterRecords, mpg: Hundredths | null): Noti
       text: `Its ${formatDistance(totalDistance(active.segments))} so far are in the totals.`,
     });
   }
-  return notices;
+  return [...notices, ...odometerNotices];
 }

@@ -1,5 +1,5 @@
-import { milesToKm, type Hundredths, type Tenths } from '../amounts';
-import type { Day, Instant } from '../days';
+import { milesIn, type Hundredths, type Tenths } from '../amounts';
+import type { Day } from '../days';
 import { groupBy } from '../lists';
 import type { Trip, Truck } from '../records';
 import { totalDistance } from '../segments';
@@ -12,9 +12,8 @@ export interface OdometerGap {
   distance: Hundredths;
   startOdometer: Tenths;
   endOdometer: Tenths;
-  /** The day of the trip before the gap, and when that trip ended. */
+  /** The day of the trip before the gap. */
   fromDay: Day;
-  fromAt: Instant;
   nextTrip: Trip;
 }
 
@@ -30,7 +29,7 @@ function inDrivingOrder(trips: Trip[]): Trip[] {
 
 /** Compares each start reading with the last end reading, less any trips between that have none. */
 export function odometerGaps(truck: Truck, trips: Trip[]): OdometerGap[] {
-  const oneMile = truck.odometerUnit === 'km' ? milesToKm(100) : 100;
+  const oneMile = milesIn(truck.odometerUnit, 100);
   const gaps: OdometerGap[] = [];
   let last: { trip: Trip; reading: Tenths } | null = null;
   let recordedSince = 0;
@@ -46,7 +45,6 @@ export function odometerGaps(truck: Truck, trips: Trip[]): OdometerGap[] {
           startOdometer: last.reading + Math.round(recordedSince / 10),
           endOdometer: startOdometer,
           fromDay: last.trip.day,
-          fromAt: last.trip.endedAt ?? last.trip.startedAt,
           nextTrip: trip,
         });
       }

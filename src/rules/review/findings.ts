@@ -36,6 +36,9 @@ export type Finding =
 
 export type Reason = Finding['reason'];
 
+export const reasonForGap = ({ kind }: GapFigures): Reason =>
+  kind === 'crossing' ? 'unknown_jurisdiction' : 'gps_gap';
+
 const figuresOf = ({ kind, fromAt, toAt, miles, from, to }: Gap): GapFigures => ({
   kind,
   fromAt,
@@ -60,12 +63,12 @@ export function tripFindings(trip: Trip, haul: Trip[], unit: DistanceUnit): Find
   }
 
   const unsettled = trip.gaps.filter((gap) => !gap.settled).map(figuresOf);
-  const gaps = unsettled.filter((gap) => gap.kind !== 'crossing');
+  const gaps = unsettled.filter((gap) => reasonForGap(gap) === 'gps_gap');
   if (gaps.length > 0) findings.push({ reason: 'gps_gap', gaps });
 
   if (totalDistance(trip.segments) === 0) findings.push({ reason: 'zero_miles' });
 
-  const crossings = unsettled.filter((gap) => gap.kind === 'crossing');
+  const crossings = unsettled.filter((gap) => reasonForGap(gap) === 'unknown_jurisdiction');
   const unknownMiles = segmentIn(trip.segments, UNKNOWN).miles;
   if (unknownMiles > 0 || crossings.length > 0) {
     findings.push({ reason: 'unknown_jurisdiction', unknownMiles, crossings });

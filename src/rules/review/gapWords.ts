@@ -1,5 +1,5 @@
-import { milesToKm, type DistanceUnit, type Hundredths } from '../amounts';
-import { dayAt, formatDay, formatSpan, formatTime, type Instant } from '../days';
+import { milesIn, type DistanceUnit, type Hundredths } from '../amounts';
+import { formatSpan, formatTimes } from '../days';
 import { formatDistance } from '../format';
 import { jurisdictionName } from '../jurisdictions';
 import { sharesOf } from '../mileage/gaps';
@@ -7,7 +7,7 @@ import type { Gap } from '../records';
 import type { GapFigures } from './findings';
 
 const inUnit = (miles: Hundredths, unit: DistanceUnit): string =>
-  formatDistance(unit === 'km' ? milesToKm(miles) : miles, unit);
+  formatDistance(milesIn(unit, miles), unit);
 
 /** `No GPS for 38 minutes`. */
 export function gapTitle(gap: GapFigures, unit: DistanceUnit = 'mi'): string {
@@ -30,12 +30,6 @@ export function gapPlace({ from, to }: GapFigures): string {
   return names.length === 1 ? `, in ${names[0]}` : `, ${names[0]} to ${names[1]}`;
 }
 
-function gapTimes({ fromAt, toAt }: Gap, zone: string): string {
-  const withDay = (at: Instant): string => `${formatDay(dayAt(at, zone))}, ${formatTime(at, zone)}`;
-  const sameDay = dayAt(fromAt, zone) === dayAt(toAt, zone);
-  return `${withDay(fromAt)} to ${sameDay ? formatTime(toAt, zone) : withDay(toAt)}`;
-}
-
 export interface GapWords {
   title: string;
   body: string;
@@ -47,7 +41,7 @@ export interface GapWords {
 export function describeGap(gap: Gap, zone: string, unit: DistanceUnit): GapWords {
   const words = (outcome: string, offer: string | null): GapWords => ({
     title: gapTitle(gap, unit),
-    body: `${gapTimes(gap, zone)}${gapPlace(gap)}. ${outcome}`,
+    body: `${formatTimes(gap.fromAt, gap.toAt, zone)}${gapPlace(gap)}. ${outcome}`,
     offer,
   });
   if (!gap.from || !gap.to)

@@ -1,0 +1,44 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useRef, useState } from 'react';
+
+import { commitCount, onCommit } from '@/ledger/commit';
+import { queued } from '@/ledger/queue';
+import type { Database } from '@/lib/database';
+
+export interface Query<T> {
+  /** Undefined until the first answer. While a newer answer is on its way, the last one stays. */
+  data?: T;
+  failure?: unknown;
+  retry: () => void;
+}
+
+/**
+ * Reads from the ledger, and again after each commit that changes records, while the screen is in
+ * sight. The arguments are plain data.
+ */
+export function useQuery<Args extends unknown[], T>(
+  query: (db: Database, ...args: Args) => Promise<T>,
+  ...args: Args
+): Query<T> {
+  const [answer, setAnswer] = useState<Omit<Query<T>, 'retry'>>({});
+  const asked = useRef('');
+  const key = JSON.stringify(args);
+
+  // The queue answers in order, so an old answer never lands on a newer one.
+  const read = useCallback(() => {
+    asked.current = `${commitCount()} ${key}`;
+    queued(query, ...(JSON.parse(key) as Args)).then(
+      (data) => setAnswer({ data }),
+      (failure: unknown) => setAnswer((last) => ({ ...last, failure })),
+    );
+  }, [query, key]);
+
+  useFocusEffect(
+    useCallback(() => {
+      if (asked.current !== `${commitCount()} ${key}`) read();
+      return onCommit((topics) => topics.has('records') && read());
+    }, [read, key]),
+  );
+
+  return { ...answer, retry: read };
+}
