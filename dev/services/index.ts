@@ -3,6 +3,8 @@ import type { Services } from '@/services';
 
 import { billing } from './pretendStore';
 
+export { Panel } from '../panel/Panel';
+
 async function whenOnline<T>(answer: T): Promise<T> {
   if (navigator.onLine === false) throw new Error('No network.');
   return answer;
