@@ -31,6 +31,7 @@ const STOPS: Pick<FuelForm, 'vendor' | 'jurisdiction'>[] = [
   { vendor: 'Caddo Valley Fuel', jurisdiction: 'AR' },
   { vendor: 'Joplin 44 Fuel', jurisdiction: 'MO' },
   { vendor: 'Red River Travel Stop', jurisdiction: 'TX' },
+  { vendor: 'Arbuckle Truck Plaza', jurisdiction: 'OK' },
 ];
 
 interface Rig {
@@ -148,7 +149,7 @@ export async function loadSampleQuarter(receipt: ReceiptDraft): Promise<void> {
       rig,
       daysAgo(round * 3 + 2),
       (out + home) / 6.9,
-      STOPS[round % 4 < 2 ? lane : 3],
+      STOPS[[lane, 4, 3, lane, 4][round % 5]],
       receipt,
     );
   }

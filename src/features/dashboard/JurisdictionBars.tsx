@@ -44,7 +44,7 @@ export function JurisdictionBars({ trips }: { trips: Trip[] }): ReactNode {
           )
         }
       />
-      {!longest && <Text variant="note">Each state and province shows here as you drive it.</Text>}
+      {!longest && <Text variant="note">States and provinces show here as you drive.</Text>}
       <View className="gap-2.5">
         {rows.map((row) => (
           <View key={row.jurisdiction} className="flex-row items-center gap-2">

@@ -54,6 +54,7 @@ export const ReviewRow = memo(function ReviewRow({ item }: { item: ListedItem })
       <View className="bg-surface px-4">
         <Row
           divider={false}
+          chevron={false}
           title={recordTitle(item)}
           subtitle={open ? describeItem(item) : `${describeItem(item)}\nNote: ${item.note}`}
           onPress={openRecord}

@@ -1,6 +1,6 @@
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
-import { SectionList, View } from 'react-native';
+import { Platform, SectionList, View } from 'react-native';
 
 import {
   Band,
@@ -90,6 +90,8 @@ export function ReviewScreen({
               </View>
             )}
             renderSectionFooter={() => <Band />}
+            // Lets arrow keys scroll the list when it holds only text.
+            tabIndex={Platform.OS === 'web' ? 0 : undefined}
             stickySectionHeadersEnabled={false}
             initialNumToRender={20}
             contentContainerStyle={{ flexGrow: 1 }}

@@ -1,12 +1,15 @@
 import type { ReactNode } from 'react';
 import { useWatch, type UseFormReturn } from 'react-hook-form';
+import { View } from 'react-native';
 
 import { today } from '@/actions/today';
 import {
   Columns,
   DateField,
+  Icon,
   NumberField,
   SelectField,
+  Text,
   TimeField,
   truckOptions,
 } from '@/components';
@@ -53,17 +56,20 @@ export function TripFields({
 
   return (
     <>
+      {fixedTimes && (
+        <View className="flex-row items-center gap-1.5">
+          <Icon name="time-outline" size={18} color="muted" />
+          <Text variant="note" className="shrink text-soft">
+            {formatTimes(trip.startedAt, trip.endedAt ?? trip.startedAt, trip.timeZone)}
+          </Text>
+        </View>
+      )}
       <SelectField
         {...field}
         name="truckId"
         label="Truck"
         options={truckOptions(trucks, trip.truckId)}
         onChange={followTruck}
-        hint={
-          fixedTimes
-            ? formatTimes(trip.startedAt, trip.endedAt ?? trip.startedAt, trip.timeZone)
-            : undefined
-        }
       />
       {!fixedTimes && (
         <>

@@ -96,7 +96,11 @@ export class Driver {
   async enterFuel(fields = {}, jurisdiction = 'Texas') {
     await this.tab('Fuel');
     await this.tap('Add fuel');
-    await this.fill({ Gallons: '100', 'Total cost': '389.90', ...fields });
+    await this.fill({
+      ...(!fields.Liters && { Gallons: '100' }),
+      'Total cost': '389.90',
+      ...fields,
+    });
     await this.choose('Jurisdiction', jurisdiction);
   }
 

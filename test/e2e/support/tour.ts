@@ -60,7 +60,7 @@ async function firstRun(driver, stop) {
 
 async function fullQuarter(driver, stop) {
   const visit = visiting(driver, stop);
-  await driver.page.context().grantPermissions(['camera']);
+  await driver.page.context().grantPermissions(['camera', 'geolocation']);
   await driver.loadSample();
   await eachTab(driver, stop, 'full');
   await visit(/^Quarter:/, 'quarter-picker', 'Close');
@@ -81,8 +81,7 @@ async function fullQuarter(driver, stop) {
   await visit(/^About/, 'about', 'Close');
   await visit('Delete all data', 'delete-all', 'Close', 'Back');
 
-  const [first, ...rest] = westbound(90);
-  await driver.page.context().grantPermissions(['geolocation']);
+  const [first, ...rest] = westbound(97);
   await visit('Start Trip', 'start-trip', 'Close');
   await startTripAt(driver, first, '412,880');
   await drive(driver, rest);
@@ -123,7 +122,7 @@ async function longNames(driver, stop) {
   await stop('trip-long');
   await driver.save();
   await driver.enterFuel(
-    { Gallons: 300, 'Total cost': '99,999.99', Vendor: LONG },
+    { Liters: '1135.623', 'Total cost': '99,999.99', Vendor: LONG },
     'Prince Edward Island',
   );
   await stop('fuel-entry-long');

@@ -19,6 +19,7 @@ const DISCLAIMER =
   'This report is not a filed return and is not tax advice. Review it before you file or share it.';
 const LOGO = `<svg width="26" height="26" viewBox="${LOGO_VIEW_BOX}">${logoTile()}${logoRoad()}</svg>`;
 const FACT_EM = 50;
+const MOST_TRUCKS_NAMED = 10;
 
 interface Context {
   settings: Pick<Settings, 'carrierName' | 'homeBase' | 'volumeUnit'>;
@@ -27,14 +28,16 @@ interface Context {
 }
 
 function opening(report: Report, { settings, madeOn }: Context): Block {
-  const { quarter, truckId, trucks, totals, mpg, kmPerLiter } = report;
+  const { quarter, trucks, totals, mpg, kmPerLiter } = report;
   const facts = [
     ['Carrier', settings.carrierName],
     ['Home base', settings.homeBase ? jurisdictionName(settings.homeBase) : ''],
     ['Period', `${formatDay(firstDayOf(quarter))} to ${formatDay(lastDayOf(quarter), 'year')}`],
     [
       'Trucks',
-      truckId === null ? `All trucks with records (${trucks.length})` : unitName(trucks[0]),
+      trucks.length > MOST_TRUCKS_NAMED
+        ? `${trucks.length}, listed below`
+        : trucks.map(unitName).join(', '),
     ],
     ['Fuel type', FUEL_NAMES[report.fuelType]],
     ['Prepared', formatDay(madeOn, 'year')],
