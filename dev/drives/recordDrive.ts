@@ -1,5 +1,5 @@
 import { openTrip } from '@/actions/tracking/startTrip';
-import { stopTrip } from '@/actions/tracking/stopTrip';
+import { closeTrip } from '@/actions/tracking/stopTrip';
 import { takeFixes } from '@/actions/tracking/takeFixes';
 import type { Instant } from '@/rules/days';
 import { isAccurate, type Fix } from '@/rules/mileage/fixes';
@@ -45,7 +45,7 @@ export async function recordDrive(
       setClock((clock = latest([clock, ...usableTimes(batch)])));
       await takeFixes(batch);
     }
-    return await stopTrip(odometers[1]);
+    return await closeTrip(odometers[1]);
   } finally {
     setClock(null);
   }

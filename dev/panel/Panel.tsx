@@ -20,7 +20,7 @@ import {
 import { addDays } from '@/rules/days';
 import type { Fix } from '@/rules/mileage/fixes';
 import { quarterOf } from '@/rules/quarters';
-import { showQuarter } from '@/state/filters';
+import { followCalendar, showQuarter } from '@/state/filters';
 
 import { OKLAHOMA_TO_TEXAS, WICHITA_TO_OKLAHOMA_CITY } from '../drives/roads';
 import { simulateDrive, withDeadZone } from '../drives/simulate';
@@ -45,6 +45,8 @@ async function loadSample(): Promise<void> {
   const picture = await new Asset({ name, type, hash, uri }).downloadAsync();
   await setPro(true);
   await loadSampleQuarter(await draftFromPhoto(picture.localUri ?? uri));
+  // The app's clock has been in the past meanwhile.
+  followCalendar();
   showQuarter(quarterOf(addDays(today(), -1)));
   toast('Sample quarter loaded.');
 }

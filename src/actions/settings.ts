@@ -1,6 +1,6 @@
 import type { Change } from '@/ledger/change';
 import { commit } from '@/ledger/commit';
-import { putSettings, storedSettings } from '@/ledger/settings';
+import { putSettings } from '@/ledger/settings';
 import { settingsSchema } from '@/rules/forms/settingsForm';
 import type { TruckForm } from '@/rules/forms/truckForm';
 import { PRO_SETTINGS, type Settings } from '@/rules/settings';
@@ -9,8 +9,7 @@ import { scheduleReminders } from './reminders';
 import { writeTruck } from './trucks';
 
 async function writeSettings(change: Change, changes: Partial<Settings>): Promise<void> {
-  const settings = { ...(await storedSettings(change.db)), ...changes };
-  await putSettings(change, { ...settings, ...settingsSchema.validateSync(settings) });
+  await putSettings(change, { ...changes, ...settingsSchema.validateSync(changes) });
 }
 
 export async function changeSettings(changes: Partial<Settings>): Promise<void> {

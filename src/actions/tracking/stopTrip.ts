@@ -6,11 +6,13 @@ import { now } from '@/lib/clock';
 import type { Database } from '@/lib/database';
 import type { Tenths } from '@/rules/amounts';
 import { odometerSchema, typedOdometer } from '@/rules/forms/tripForm';
+import type { Fix } from '@/rules/mileage/fixes';
 import { gapAtEnd } from '@/rules/mileage/gaps';
 import { lastStep } from '@/rules/mileage/step';
 import { endTrip } from '@/rules/trips';
 import { truckOf } from '@/rules/trucks';
 
+import { quietly } from '../patience';
 import { askForFix, followGps } from './followGps';
 import { recordStep } from './recordStep';
 import { countFixes } from './takeFixes';
@@ -27,10 +29,10 @@ async function readEndOdometer(db: Database, typed: string): Promise<Tenths | nu
 }
 
 /** Ends the live trip and gives its id, or null if none was running. If it can't be saved, it keeps running. */
-export async function stopTrip(odometer: string): Promise<string | null> {
+export async function closeTrip(odometer: string, lastFixes: Fix[] = []): Promise<string | null> {
   const endOdometer = await queued(readEndOdometer, odometer);
 
-  const tripId = await commitFixes(await askForFix(), async (change, fixes) => {
+  const tripId = await commitFixes(lastFixes, async (change, fixes) => {
     const live = await countFixes(change, fixes);
     if (!live) return null;
 
@@ -49,6 +51,9 @@ export async function stopTrip(odometer: string): Promise<string | null> {
     return trip.id;
   });
 
-  await followGps();
+  await quietly(followGps());
   return tripId;
 }
+
+export const stopTrip = async (odometer: string): Promise<string | null> =>
+  closeTrip(odometer, await askForFix());

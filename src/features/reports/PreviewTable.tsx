@@ -1,14 +1,17 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { JurisdictionBadge, Text, useLargeText } from '@/components';
 import type { VolumeUnit } from '@/rules/amounts';
 import { isNonIfta, jurisdictionName } from '@/rules/jurisdictions';
+import { sum } from '@/rules/lists';
 import { reportColumns, type Column } from '@/rules/report/columns';
 import type { Report } from '@/rules/report/report';
 
 const DIGIT_WIDTH = 9.5;
 const NARROWEST_COLUMN = 76;
+// The gutters, a badge and "Massachusetts". With less, a name gets a line of its own.
+const ROOM_FOR_NAME = 188;
 
 /** A phone has no room for four columns, so each metric figure goes under its US one. */
 export function PreviewTable({
@@ -18,8 +21,11 @@ export function PreviewTable({
   report: Report;
   unit: VolumeUnit;
 }): ReactNode {
-  const stacked = useLargeText();
   const groups = Object.values(reportColumns(unit));
+  const widthOf = (column: Column): number =>
+    Math.max(NARROWEST_COLUMN, column.cell(totals).length * DIGIT_WIDTH);
+  const room = useWindowDimensions().width - sum(groups, ([main]) => widthOf(main));
+  const stacked = useLargeText() || room < ROOM_FOR_NAME;
 
   const line = (
     key: string,
@@ -45,7 +51,7 @@ export function PreviewTable({
             key={main.head}
             role={role}
             className={`items-end ${stacked ? 'flex-1' : ''}`}
-            style={{ minWidth: Math.max(NARROWEST_COLUMN, main.cell(totals).length * DIGIT_WIDTH) }}
+            style={{ minWidth: widthOf(main) }}
           >
             <Text variant="note" tabular maxFontSizeMultiplier={1.5} className={className}>
               {textOf(main)}

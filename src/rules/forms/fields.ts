@@ -2,7 +2,7 @@
 import { mixed, string, type MixedSchema, type StringSchema } from 'yup';
 
 import type { DistanceUnit, VolumeUnit } from '../amounts';
-import { isDay, type Day } from '../days';
+import { isClockTime, isDay, type Day } from '../days';
 import { formatAmount } from '../format';
 import { JURISDICTIONS, type Jurisdiction } from '../jurisdictions';
 import { readNumber, type NumberLimits } from '../typedNumber';
@@ -73,6 +73,11 @@ export const pastDay = (today: Day): StringSchema<string> =>
         return context.createError({ message: 'Choose a date in 2000 or later.' });
       return day <= today || context.createError({ message: "The date can't be in the future." });
     });
+
+export const clockTime = (): StringSchema<string> =>
+  string()
+    .defined()
+    .test({ name: 'time', message: 'Choose a time.', skipAbsent: true, test: isClockTime });
 
 export const jurisdiction = (): MixedSchema<Jurisdiction | null> =>
   mixed<Jurisdiction>().oneOf(JURISDICTIONS, 'Choose a state or province.').nullable().defined();

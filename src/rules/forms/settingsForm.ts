@@ -1,7 +1,6 @@
-import { array, number, object, string } from 'yup';
+import { array, number, object } from 'yup';
 
-import { isClockTime } from '../days';
-import { LONGEST, text } from './fields';
+import { clockTime, LONGEST, text } from './fields';
 
 export const carrierNameSchema = text(LONGEST.name);
 
@@ -9,7 +8,7 @@ export const carrierNameSchema = text(LONGEST.name);
 export const settingsSchema = object({
   carrierName: carrierNameSchema,
   reminderDay: number().required().integer().min(0).max(6),
-  reminderTime: string().defined().test('time', 'Choose a time.', isClockTime),
+  reminderTime: clockTime(),
   quarterEndLeadDays: number().required().integer().min(1).max(60),
   reportFormats: array().required().min(1, 'Choose at least one format.'),
-});
+}).partial();

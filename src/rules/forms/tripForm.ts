@@ -1,7 +1,7 @@
 import { array, lazy, mixed, object, string, type Lazy, type StringSchema } from 'yup';
 
 import type { DistanceUnit, Tenths } from '../amounts';
-import { clockTimeAt, dayAt, isClockTime, isDay, type ClockTime, type Day } from '../days';
+import { clockTimeAt, dayAt, isDay, type ClockTime, type Day } from '../days';
 import { formatAmount, formatOdometer, shortAmount } from '../format';
 import { JURISDICTIONS, UNKNOWN, type Jurisdiction } from '../jurisdictions';
 import { firstDayOf, quarterOf, shiftQuarter } from '../quarters';
@@ -109,7 +109,7 @@ export const odometerSchema = (
     );
 
 function timeFields(form: TripTimes, today: Day): Record<keyof TripTimes, StringSchema<string>> {
-  const time = string().defined().test('time', 'Choose a time.', isClockTime);
+  const time = field.clockTime();
   const backwards = "Can't be before the start.";
   return {
     startDay: field.pastDay(today),

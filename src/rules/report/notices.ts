@@ -42,11 +42,8 @@ export function noticesOf(records: QuarterRecords, mpg: Hundredths | null): Noti
   if (mpg !== null && (mpg < USUAL_MPG.least || mpg > USUAL_MPG.most)) {
     notices.push({
       kind: 'mpg',
-      title: `${formatAmount(mpg, 2)} MPG is outside the usual 4 to 10`,
-      text:
-        mpg < USUAL_MPG.least
-          ? 'Some trips may be missing.'
-          : 'Some fuel purchases may be missing.',
+      title: `${formatAmount(mpg, 2)} MPG is unusual`,
+      text: `Trucks usually get 4 to 10. Some ${mpg < USUAL_MPG.least ? 'trips' : 'fuel purchases'} may be missing.`,
     });
   }
 
