@@ -13,7 +13,8 @@ async function main(files: string[]): Promise<void> {
   for (const file of files) {
     try {
       const text = readFileSync(resolve(process.env.INIT_CWD ?? '.', file), 'utf8');
-      console.log(JSON.stringify(await replayDrive(parseTrace(text))));
+      const fixes = parseTrace(text, (reason) => console.error(`${file}: ${reason}`));
+      console.log(JSON.stringify(await replayDrive(fixes)));
     } catch (error) {
       console.error(`${file}: ${(error as Error).message}`);
       process.exitCode = 1;

@@ -17,8 +17,7 @@ const latest = (times: Instant[]): Instant => times.reduce((a, b) => Math.max(a,
 /** From the first fix of usable accuracy to the latest. */
 export function driveTimes(fixes: Fix[]): { startedAt: Instant; endedAt: Instant } {
   const times = usableTimes(fixes);
-  if (times.length === 0)
-    throw new Error('no row has an ISO 8601 time and an accuracy of 50 m or better');
+  if (times.length === 0) throw new Error('no readable row has an accuracy of 50 m or better');
   return { startedAt: times[0], endedAt: latest(times) };
 }
 

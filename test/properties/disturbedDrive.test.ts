@@ -1,8 +1,7 @@
 import * as fc from 'fast-check';
 
 import { simulateDrive, withDeadZone } from '../../dev/drives/simulate';
-import { sqlite } from '../../dev/phone';
-import { app, restartApp, setTime } from '../support/app';
+import { app, failStatement, restartApp, setTime } from '../support/app';
 import { addTruck, deliver, dumpDatabase, milesOf } from '../support/records';
 
 const START = Date.parse('2026-12-31T23:40:00-06:00');
@@ -36,12 +35,9 @@ const batch = fc.record({
 });
 
 async function send(fixes, failAt) {
-  let count = 0;
-  sqlite.beforeStatement = () => {
-    if (++count === failAt) throw new Error('disk I/O error');
-  };
+  failStatement(failAt);
   await deliver(fixes);
-  sqlite.beforeStatement = null;
+  failStatement(null);
 }
 
 async function record(batches) {

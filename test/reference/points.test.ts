@@ -1,22 +1,19 @@
-import { readFileSync } from 'node:fs';
-import { join } from 'node:path';
-
 import { parse } from 'papaparse';
 
 import { locate } from '@/rules/boundaries';
 
-const folder = process.env.REFERENCE_DATA;
+import { readReference, testWithReferenceData } from '../support/referenceData';
 
 function locateRows(file) {
-  const text = readFileSync(join(folder, 'points', file), 'utf8');
+  const text = readReference(`points/${file}`);
   const { data } = parse(text, { header: true, dynamicTyping: true, skipEmptyLines: true });
   return data.map((row) => ({ ...row, found: locate(row.lat, row.lon) }));
 }
 
 const isRight = ({ found, jurisdiction }) => found === (jurisdiction ?? 'ZZ');
 
-(folder ? describe : describe.skip)('reference points', () => {
-  test.each([
+describe('reference points', () => {
+  testWithReferenceData.each([
     [50, 93.5],
     [100, 96.8],
     [250, 98],
@@ -27,7 +24,7 @@ const isRight = ({ found, jurisdiction }) => found === (jurisdiction ?? 'ZZ');
     expect((100 * rows.filter(isRight).length) / rows.length).toBeGreaterThanOrEqual(percent);
   });
 
-  test('every named place is right', () => {
+  testWithReferenceData('every named place is right', () => {
     const rows = locateRows('places.csv');
     expect(rows).not.toHaveLength(0);
     expect(rows.filter((row) => !isRight(row))).toEqual([]);

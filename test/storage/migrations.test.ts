@@ -1,26 +1,25 @@
-import { sqlite } from '../../dev/phone';
-import { app, restartApp } from '../support/app';
+import { replaceDatabaseFile, sqlite } from '../../dev/phone';
+import { app, failStatement, restartApp } from '../support/app';
 import { addTruck, dumpDatabase, saveTrip } from '../support/records';
 
 const version = () => sqlite.file.exec('PRAGMA user_version')[0].values[0][0];
 const open = () => app.queued(app.allTrucks);
 
-/** Fails the first statement, then the second, and so on, until the database reaches the newest version. */
-async function failEachStatement() {
-  let before;
-  for (let failing = 1; ; failing++) {
-    let count = 0;
-    sqlite.beforeStatement = () => {
-      if (++count === failing) throw new Error('disk I/O error');
-    };
+/** Launches with the first statement failing, then the second, and so on, until the migrations have gone through. */
+async function failEachStatement(...laterMigrations) {
+  const before = [version(), dumpDatabase()];
+  for (let failing = 1; version() === before[0]; failing++) {
+    expect([version(), dumpDatabase()]).toEqual(before);
+    restartApp();
+    app.MIGRATIONS.push(...laterMigrations);
+    failStatement(failing);
     await expect(open()).rejects.toThrow('disk I/O error');
-    if (version() === app.MIGRATIONS.length) break;
-    expect([version(), dumpDatabase()]).toEqual((before ??= [version(), dumpDatabase()]));
   }
-  sqlite.beforeStatement = null;
+  expect(version()).toBe(app.MIGRATIONS.length);
 }
 
 test('a failure at any statement of the first migration leaves no half-made database', async () => {
+  await replaceDatabaseFile();
   await failEachStatement();
   await addTruck();
   expect(await open()).toHaveLength(1);
@@ -29,12 +28,10 @@ test('a failure at any statement of the first migration leaves no half-made data
 test('a failure at any statement of later migrations leaves the records as they were', async () => {
   await addTruck();
   await saveTrip('a', { miles: { TX: 10 } });
-  restartApp();
-  app.MIGRATIONS.push(
+  await failEachStatement(
     'ALTER TABLE trips ADD COLUMN load TEXT',
     `UPDATE segments SET miles = miles * 2; UPDATE trips SET load = ''`,
   );
-  await failEachStatement();
   expect((await app.queued(app.tripById, 'a')).segments[0].miles).toBe(2000);
 });
 

@@ -3,7 +3,7 @@ import { readdirSync } from 'node:fs';
 
 import { Settings } from 'luxon';
 
-import { resetPhone } from '../../dev/phone';
+import { resetPhone, sqlite } from '../../dev/phone';
 
 const sourcesIn = (folder) =>
   readdirSync(`${__dirname}/../../src/${folder}`, { recursive: true })
@@ -51,3 +51,11 @@ export function newPhone() {
 }
 
 beforeEach(newPhone);
+
+/** Makes one statement fail, counting from 1 at the next. */
+export function failStatement(number) {
+  let count = 0;
+  sqlite.beforeStatement = () => {
+    if (++count === number) throw new Error('disk I/O error');
+  };
+}
