@@ -30,17 +30,22 @@ function admit(sql: string): void {
   }
 }
 
+export async function newDatabaseFile(bytes?: Uint8Array): Promise<Database> {
+  const sql = await (engine.loaded ??= initSqlJs());
+  return new sql.Database(bytes);
+}
+
 /** Puts another database on the phone: an empty one, or the one in `bytes`. */
 export async function replaceDatabaseFile(bytes?: Uint8Array): Promise<Database> {
-  const sql = await (engine.loaded ??= initSqlJs());
+  const file = await newDatabaseFile(bytes);
   sqlite.file?.close();
-  sqlite.file = new sql.Database(bytes);
+  sqlite.file = file;
   sqlite.beforeStatement = null;
   return sqlite.file;
 }
 
 class Connection {
-  constructor(private readonly file: Database) {}
+  constructor(public file: Database) {}
 
   async execAsync(sql: string): Promise<void> {
     for (const statement of this.file.iterateStatements(sql)) {
@@ -74,7 +79,16 @@ class Connection {
   async closeAsync(): Promise<void> {}
 }
 
+let newest: Connection | undefined;
+
+/** Moves the running app to another database, so that a benchmark can take turns between two. */
+export function switchDatabaseFile(file: Database): void {
+  sqlite.file = file;
+  if (newest) newest.file = file;
+}
+
 export async function openDatabaseAsync(name: string, options?: object): Promise<Connection> {
   sqlite.opened.push({ name, ...options });
-  return new Connection(sqlite.file ?? (await replaceDatabaseFile()));
+  newest = new Connection(sqlite.file ?? (await replaceDatabaseFile()));
+  return newest;
 }

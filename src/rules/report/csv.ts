@@ -6,7 +6,7 @@ import type { Report } from './report';
 export type Cell = string | number | null;
 
 // A plain negative number, such as a longitude, is no formula.
-const FORMULA = /^(?!-\d+\.\d+$)[=+\-@\t\r]/;
+export const FORMULA = /^(?!-\d+\.\d+$)[=+\-@\t\r]/;
 
 /** Rows as CSV lines. Text that a spreadsheet would run as a formula gets a leading apostrophe. */
 export const csvLines = (rows: Cell[][]): string =>
