@@ -89,6 +89,6 @@ export function switchDatabaseFile(file: Database): void {
 
 export async function openDatabaseAsync(name: string, options?: object): Promise<Connection> {
   sqlite.opened.push({ name, ...options });
-  newest = new Connection(sqlite.file ?? (await replaceDatabaseFile()));
+  newest = new Connection((sqlite.file ??= await newDatabaseFile()));
   return newest;
 }
