@@ -12,8 +12,10 @@ export interface TruckQuarter {
 /** An open commit. Every function that writes takes one, so nothing is written outside a commit. */
 export interface Change {
   db: Database;
-  /** Has the commit bring this truck's review items for the quarter up to date. */
-  recheck(scope: TruckQuarter): void;
+  /** Has the commit bring the review items and status of each part of this trip up to date. */
+  recheckHaul(haulId: string): void;
+  /** Has the commit bring the review items of this truck's fuel for the quarter up to date. */
+  recheckFuel(scope: TruckQuarter): void;
   /** Has the commit tell these readers once it is saved. */
   announce(topic: Topic): void;
 }

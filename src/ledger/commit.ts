@@ -2,7 +2,7 @@ import { ProRequired } from '@/rules/refusal';
 
 import type { Change, Topic, TruckQuarter } from './change';
 import { queued } from './queue';
-import { recheck } from './recheck';
+import { recheckFuel, recheckHaul } from './recheck';
 import { storedEntitlement } from './settings';
 import { inTransaction } from './sql';
 
@@ -28,7 +28,8 @@ export async function commit<T>(
   access: 'pro' | 'free',
   work: (change: Change) => Promise<T>,
 ): Promise<T> {
-  const scopes = new Map<string, TruckQuarter>();
+  const hauls = new Set<string>();
+  const fuel = new Map<string, TruckQuarter>();
   const topics = new Set<Topic>();
 
   const result = await queued((db) =>
@@ -37,12 +38,17 @@ export async function commit<T>(
       const value = await work({
         db,
         announce: (topic) => topics.add(topic),
-        recheck(scope) {
-          scopes.set(`${scope.truckId} ${scope.quarter}`, scope);
+        recheckHaul(haulId) {
+          hauls.add(haulId);
+          topics.add('records');
+        },
+        recheckFuel(scope) {
+          fuel.set(`${scope.truckId} ${scope.quarter}`, scope);
           topics.add('records');
         },
       });
-      for (const scope of scopes.values()) await recheck(db, scope);
+      for (const haulId of hauls) await recheckHaul(db, haulId);
+      for (const scope of fuel.values()) await recheckFuel(db, scope);
       return value;
     }),
   );

@@ -40,8 +40,10 @@ export const MIGRATIONS = [
     route TEXT NOT NULL,
     notes TEXT NOT NULL
   ) STRICT;
-  CREATE INDEX tripsByQuarter ON trips (quarter, truckId);
+  CREATE UNIQUE INDEX tripsByQuarter ON trips (quarter, truckId, id);
   CREATE INDEX tripsByTruck ON trips (truckId, day);
+  CREATE INDEX tripOdometers ON trips (truckId, day, coalesce(endOdometer, startOdometer))
+    WHERE coalesce(endOdometer, startOdometer) IS NOT NULL;
   CREATE INDEX tripsByHaul ON trips (haulId);
   CREATE UNIQUE INDEX oneActiveTrip ON trips (status) WHERE status = 'active';
 
@@ -114,8 +116,9 @@ export const MIGRATIONS = [
     fuelType TEXT NOT NULL,
     odometer INTEGER
   ) STRICT;
-  CREATE INDEX purchasesByQuarter ON purchases (quarter, truckId);
+  CREATE UNIQUE INDEX purchasesByQuarter ON purchases (quarter, truckId, id);
   CREATE INDEX purchasesByTruck ON purchases (truckId, date);
+  CREATE INDEX purchaseOdometers ON purchases (truckId, date, odometer) WHERE odometer IS NOT NULL;
 
   CREATE TABLE receipts (
     id TEXT PRIMARY KEY,
@@ -129,8 +132,11 @@ export const MIGRATIONS = [
 
   CREATE TABLE reviewItems (
     id TEXT PRIMARY KEY,
-    tripId TEXT REFERENCES trips (id) ON DELETE CASCADE,
-    purchaseId TEXT REFERENCES purchases (id) ON DELETE CASCADE,
+    tripId TEXT,
+    purchaseId TEXT,
+    -- Copies of the record's, so that items are counted without it. Foreign keys keep them in step.
+    quarter TEXT NOT NULL,
+    truckId TEXT NOT NULL,
     recordType TEXT AS (iif(tripId IS NULL, 'fuel', 'trip')),
     recordId TEXT AS (coalesce(tripId, purchaseId)),
     reason TEXT NOT NULL,
@@ -139,9 +145,13 @@ export const MIGRATIONS = [
     finding TEXT NOT NULL,
     CHECK ((tripId IS NULL) <> (purchaseId IS NULL)),
     UNIQUE (tripId, reason),
-    UNIQUE (purchaseId, reason)
+    UNIQUE (purchaseId, reason),
+    FOREIGN KEY (quarter, truckId, tripId) REFERENCES trips (quarter, truckId, id)
+      ON UPDATE CASCADE ON DELETE CASCADE,
+    FOREIGN KEY (quarter, truckId, purchaseId) REFERENCES purchases (quarter, truckId, id)
+      ON UPDATE CASCADE ON DELETE CASCADE
   ) STRICT;
-  CREATE INDEX openItems ON reviewItems (state) WHERE state = 'open';
+  CREATE INDEX openItems ON reviewItems (state, quarter, truckId) WHERE state = 'open';
 
   CREATE TABLE settings (name TEXT PRIMARY KEY, value TEXT NOT NULL) STRICT;
 

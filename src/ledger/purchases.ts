@@ -3,26 +3,22 @@ import type { Quarter } from '@/rules/quarters';
 import type { FuelPurchase } from '@/rules/records';
 
 import type { Change, TruckQuarter } from './change';
-import { all, IN_QUARTER, one, put, run, type Value } from './sql';
+import { all, fields, IN_QUARTER, one, put, records, run, type Value } from './sql';
 
-type PurchaseRow = Omit<FuelPurchase, 'receipt'> & { receipt: string | null };
+const PURCHASE = `json_object(
+  ${fields('id, truckId, date, quarter, jurisdiction, quantity, unit, gallons, totalCost')},
+  ${fields('pricePerGallon, vendor, sellerAddress, fuelType, odometer')},
+  'receipt', json((
+    SELECT json_object(
+      ${fields('id, fileUri, mimeType, bytes, capturedAt')}, 'lost', json(iif(lost, 'true', 'false')))
+    FROM receipts WHERE fuelPurchaseId = purchases.id)))`;
 
-async function purchasesWhere(
+const purchasesWhere = (
   db: Database,
   clause: string,
   ...values: Value[]
-): Promise<FuelPurchase[]> {
-  const rows = await all<PurchaseRow>(
-    db,
-    `SELECT *,
-       (SELECT json_object('id', id, 'fileUri', fileUri, 'mimeType', mimeType, 'bytes', bytes,
-          'capturedAt', capturedAt, 'lost', json(iif(lost, 'true', 'false')))
-        FROM receipts WHERE fuelPurchaseId = purchases.id) AS receipt
-     FROM purchases WHERE ${clause}`,
-    ...values,
-  );
-  return rows.map((row) => ({ ...row, receipt: JSON.parse(row.receipt ?? 'null') }));
-}
+): Promise<FuelPurchase[]> =>
+  records(db, `SELECT ${PURCHASE} AS record FROM purchases WHERE ${clause}`, ...values);
 
 /** Newest first. */
 export const purchasesInQuarter = (
@@ -71,7 +67,7 @@ async function recheckStored(change: Change, id: string): Promise<void> {
     'SELECT truckId, quarter FROM purchases WHERE id = ?',
     id,
   );
-  if (stored) change.recheck(stored);
+  if (stored) change.recheckFuel(stored);
 }
 
 export async function putPurchase(change: Change, purchase: FuelPurchase): Promise<void> {
@@ -81,7 +77,7 @@ export async function putPurchase(change: Change, purchase: FuelPurchase): Promi
   await put(db, 'purchases', row);
   await run(db, 'DELETE FROM receipts WHERE fuelPurchaseId = ?', row.id);
   if (receipt) await put(db, 'receipts', { ...receipt, fuelPurchaseId: row.id });
-  change.recheck(purchase);
+  change.recheckFuel(purchase);
 }
 
 export async function removePurchase(change: Change, id: string): Promise<void> {

@@ -3,16 +3,16 @@ import type { Quarter } from '@/rules/quarters';
 import type { ListedItem, ReviewItem } from '@/rules/review/items';
 
 import type { Change, TruckQuarter } from './change';
-import { all, IN_QUARTER, run, type Value } from './sql';
+import { all, IN_QUARTER, one, run, type Value } from './sql';
 
 const COLUMNS = 'reviewItems.id, recordType, recordId, reason, state, note, finding';
 
 const LISTED = `(
-  SELECT ${COLUMNS}, truckId, unitNumber, day, quarter, NULL AS vendor
-  FROM reviewItems JOIN trips ON trips.id = tripId JOIN trucks ON trucks.id = truckId
+  SELECT ${COLUMNS}, trips.truckId, unitNumber, day, trips.quarter, NULL AS vendor
+  FROM trips JOIN reviewItems ON tripId = trips.id JOIN trucks ON trucks.id = trips.truckId
   UNION ALL
-  SELECT ${COLUMNS}, truckId, unitNumber, date, quarter, vendor
-  FROM reviewItems JOIN purchases ON purchases.id = purchaseId JOIN trucks ON trucks.id = truckId
+  SELECT ${COLUMNS}, fuel.truckId, unitNumber, date, fuel.quarter, vendor
+  FROM purchases AS fuel JOIN reviewItems ON purchaseId = fuel.id JOIN trucks ON trucks.id = fuel.truckId
 )`;
 
 async function items<Item extends ReviewItem>(
@@ -58,7 +58,7 @@ export interface OpenCount {
 export const openItemCounts = (db: Database, truckId: string | null): Promise<OpenCount[]> =>
   all<OpenCount>(
     db,
-    `SELECT quarter, count(*) AS count FROM ${LISTED}
+    `SELECT quarter, count(*) AS count FROM reviewItems
      WHERE state = 'open' AND truckId = coalesce(?, truckId) GROUP BY quarter ORDER BY quarter DESC`,
     truckId,
   );
@@ -78,5 +78,12 @@ export async function setItemState(
     note,
     id,
   );
-  (await items<ListedItem>(db, `SELECT * FROM ${LISTED} WHERE id = ?`, id)).forEach(change.recheck);
+  // A trip's status follows its items.
+  const trip = await one<{ haulId: string }>(
+    db,
+    'SELECT haulId FROM trips WHERE id = (SELECT tripId FROM reviewItems WHERE id = ?)',
+    id,
+  );
+  if (trip) change.recheckHaul(trip.haulId);
+  change.announce('records');
 }

@@ -4,7 +4,7 @@ import { DEFAULT_SETTINGS, type Settings } from '@/rules/settings';
 import type { StoreEntitlement } from '@/services/billing';
 
 import type { Change, TruckQuarter } from './change';
-import { all, one, put } from './sql';
+import { all, one, put, putAll } from './sql';
 
 export async function storedSettings(db: Database): Promise<Settings> {
   const rows = await all<{ name: string; value: string }>(db, 'SELECT name, value FROM settings');
@@ -17,12 +17,14 @@ export async function storedSettings(db: Database): Promise<Settings> {
 export async function putSettings(change: Change, settings: Partial<Settings>): Promise<void> {
   const { db } = change;
   const before = await storedSettings(db);
-  for (const [name, value] of Object.entries(settings)) {
-    await put(db, 'settings', { name, value: JSON.stringify(value) }, 'name');
-  }
+  const rows = Object.entries(settings).map(([name, value]) => ({
+    name,
+    value: JSON.stringify(value),
+  }));
+  await putAll(db, 'settings', rows, 'name');
   if (settings.receiptRequired === !before.receiptRequired) {
     const fueled = await all<TruckQuarter>(db, 'SELECT DISTINCT quarter, truckId FROM purchases');
-    fueled.forEach(change.recheck);
+    fueled.forEach(change.recheckFuel);
   }
   change.announce('settings');
 }

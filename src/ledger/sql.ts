@@ -13,28 +13,49 @@ export const all = <Row>(db: Database, sql: string, ...values: Value[]): Promise
 export const one = <Row>(db: Database, sql: string, ...values: Value[]): Promise<Row | null> =>
   db.getFirstAsync<Row>(sql, values);
 
+/** The arguments of `json_object` for these comma-separated columns, each under its own name. */
+export const fields = (columns: string): string => columns.replace(/\w+/g, `'$&', $&`);
+
+/** For a query whose one column is `record`. JSON crosses to JavaScript faster than many columns. */
+export const records = async <T>(db: Database, sql: string, ...values: Value[]): Promise<T[]> =>
+  (await all<{ record: string }>(db, sql, ...values)).map(({ record }) => JSON.parse(record));
+
 export async function run(db: Database, sql: string, ...values: Value[]): Promise<void> {
   await db.runAsync(sql, values);
 }
 
-/** Inserts a row, or updates the one with the same `key`. Column names come from code, never from input. */
-export function put(
+export type NewRow = Record<string, Value | boolean>;
+
+// SQLite takes 32,766 values in a statement.
+const ROWS_AT_ONCE = 500;
+
+/** Inserts rows, or updates those with the same `key`. Column names come from code, never from input. */
+export async function putAll(
   db: Database,
   table: string,
-  row: Record<string, Value | boolean>,
+  rows: NewRow[],
   key = 'id',
 ): Promise<void> {
-  const columns = Object.keys(row);
+  const columns = Object.keys(rows[0] ?? {});
+  const blanks = `(${columns.map(() => '?')})`;
   const updates = columns
     .filter((column) => column !== key)
     .map((column) => `${column} = excluded.${column}`);
-  return run(
-    db,
-    `INSERT INTO ${table} (${columns}) VALUES (${columns.map(() => '?')})
-     ON CONFLICT (${key}) DO UPDATE SET ${updates}`,
-    ...Object.values(row).map((value) => (typeof value === 'boolean' ? Number(value) : value)),
-  );
+  for (let start = 0; start < rows.length; start += ROWS_AT_ONCE) {
+    const some = rows.slice(start, start + ROWS_AT_ONCE);
+    await run(
+      db,
+      `INSERT INTO ${table} (${columns}) VALUES ${some.map(() => blanks)}
+       ON CONFLICT (${key}) DO UPDATE SET ${updates}`,
+      ...some
+        .flatMap((row) => columns.map((column) => row[column]))
+        .map((value) => (typeof value === 'boolean' ? Number(value) : value)),
+    );
+  }
 }
+
+export const put = (db: Database, table: string, row: NewRow, key?: string): Promise<void> =>
+  putAll(db, table, [row], key);
 
 export async function inTransaction<T>(db: Database, work: () => Promise<T>): Promise<T> {
   try {

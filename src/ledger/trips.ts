@@ -1,35 +1,26 @@
 import type { Database } from '@/lib/database';
+import type { Jurisdiction } from '@/rules/jurisdictions';
 import { firstDayOf, type Quarter } from '@/rules/quarters';
 import type { Gap, Trip } from '@/rules/records';
 
 import type { Change, TruckQuarter } from './change';
-import { all, IN_QUARTER, put, run, type Value } from './sql';
+import { all, fields, IN_QUARTER, one, put, putAll, records, run, type Value } from './sql';
 
-type TripRow = Omit<Trip, 'segments' | 'gaps'> & { segments: string; gaps: string };
+const TRIP = `json_object(
+  ${fields('id, truckId, haulId, startedAt, endedAt, timeZone, day, quarter, mode, status')},
+  ${fields('startOdometer, endOdometer, origin, destination, route, notes')},
+  'segments', json((
+    SELECT json_group_array(json_object(
+      ${fields('jurisdiction, miles, source, typedKm, measuredMiles, enteredAt')}) ORDER BY position)
+    FROM segments WHERE tripId = trips.id)),
+  'gaps', json((
+    SELECT json_group_array(json_object(
+      ${fields('kind, fromAt, toAt, miles')}, 'from', json(fromPlace), 'to', json(toPlace),
+      'settled', json(iif(settled, 'true', 'false'))) ORDER BY toAt)
+    FROM gaps WHERE tripId = trips.id)))`;
 
-// Segments and gaps come along as JSON, which crosses to JavaScript faster than their own rows.
-async function tripsWhere(db: Database, clause: string, ...values: Value[]): Promise<Trip[]> {
-  const rows = await all<TripRow>(
-    db,
-    `SELECT id, truckId, haulId, startedAt, endedAt, timeZone, day, quarter, mode, status,
-       startOdometer, endOdometer, origin, destination, route, notes,
-       (SELECT json_group_array(json_object(
-          'jurisdiction', jurisdiction, 'miles', miles, 'source', source, 'typedKm', typedKm,
-          'measuredMiles', measuredMiles, 'enteredAt', enteredAt) ORDER BY position)
-        FROM segments WHERE tripId = trips.id) AS segments,
-       (SELECT json_group_array(json_object(
-          'kind', kind, 'fromAt', fromAt, 'toAt', toAt, 'from', json(fromPlace), 'to', json(toPlace),
-          'miles', miles, 'settled', json(iif(settled, 'true', 'false'))) ORDER BY toAt)
-        FROM gaps WHERE tripId = trips.id) AS gaps
-     FROM trips WHERE ${clause}`,
-    ...values,
-  );
-  return rows.map((row) => ({
-    ...row,
-    segments: JSON.parse(row.segments),
-    gaps: JSON.parse(row.gaps),
-  }));
-}
+const tripsWhere = (db: Database, clause: string, ...values: Value[]): Promise<Trip[]> =>
+  records(db, `SELECT ${TRIP} AS record FROM trips WHERE ${clause}`, ...values);
 
 /** Newest first. */
 export const tripsInQuarter = (
@@ -46,14 +37,23 @@ export const haulOf = (db: Database, tripId: string): Promise<Trip[]> =>
 export const tripById = async (db: Database, tripId: string): Promise<Trip | null> =>
   (await tripsWhere(db, 'id = ?', tripId))[0] ?? null;
 
-/** A truck's trips in a quarter, with their parts in other quarters. */
-export const haulsInQuarter = (db: Database, { quarter, truckId }: TruckQuarter): Promise<Trip[]> =>
-  tripsWhere(
+export const partsOfHaul = (db: Database, haulId: string): Promise<Trip[]> =>
+  tripsWhere(db, 'haulId = ? ORDER BY startedAt', haulId);
+
+/** Where a truck has miles in a quarter. */
+export async function jurisdictionsDriven(
+  db: Database,
+  { quarter, truckId }: TruckQuarter,
+): Promise<Set<Jurisdiction>> {
+  const rows = await all<{ jurisdiction: Jurisdiction }>(
     db,
-    'haulId IN (SELECT haulId FROM trips WHERE quarter = ? AND truckId = ?) ORDER BY startedAt',
+    `SELECT DISTINCT jurisdiction FROM trips JOIN segments ON tripId = trips.id
+     WHERE quarter = ? AND truckId = ? AND miles > 0`,
     quarter,
     truckId,
   );
+  return new Set(rows.map((row) => row.jurisdiction));
+}
 
 /** Each truck's last day of trips before the quarter. */
 export const tripsJustBefore = (db: Database, quarter: Quarter): Promise<Trip[]> =>
@@ -78,28 +78,41 @@ export async function putSegments({ db }: Change, { id, segments }: Trip): Promi
   );
 }
 
-export async function putGaps({ db }: Change, tripId: string, gaps: Gap[]): Promise<void> {
-  for (const { from, to, ...gap } of gaps) {
-    const ends = { fromPlace: from && JSON.stringify(from), toPlace: to && JSON.stringify(to) };
-    await put(db, 'gaps', { tripId, ...gap, ...ends }, 'tripId, toAt');
-  }
+export function putGaps({ db }: Change, tripId: string, gaps: Gap[]): Promise<void> {
+  const rows = gaps.map(({ from, to, ...gap }) => ({
+    tripId,
+    ...gap,
+    fromPlace: from && JSON.stringify(from),
+    toPlace: to && JSON.stringify(to),
+  }));
+  return putAll(db, 'gaps', rows, 'tripId, toAt');
+}
+
+type Filing = TruckQuarter & Pick<Trip, 'haulId'>;
+
+// A trip's miles bear on its other parts, and on its truck's fuel.
+function recheckAround(change: Change, trip: Filing): void {
+  change.recheckHaul(trip.haulId);
+  change.recheckFuel(trip);
 }
 
 // Called before a write, so that the truck and quarter that a trip is leaving are checked too.
-async function recheckHaul(change: Change, tripId: string): Promise<void> {
-  (await haulOf(change.db, tripId)).forEach(change.recheck);
+async function recheckStored(change: Change, tripId: string): Promise<void> {
+  const sql = 'SELECT haulId, truckId, quarter FROM trips WHERE id = ?';
+  const stored = await one<Filing>(change.db, sql, tripId);
+  if (stored) recheckAround(change, stored);
 }
 
 export async function putTrip(change: Change, trip: Trip): Promise<void> {
   const { segments, gaps, ...row } = trip;
-  await recheckHaul(change, trip.id);
+  await recheckStored(change, trip.id);
   await put(change.db, 'trips', row);
   await putSegments(change, trip);
   await putGaps(change, trip.id, gaps);
-  change.recheck(trip);
+  recheckAround(change, trip);
 }
 
 export async function removeTrip(change: Change, tripId: string): Promise<void> {
-  await recheckHaul(change, tripId);
+  await recheckStored(change, tripId);
   await run(change.db, 'DELETE FROM trips WHERE id = ?', tripId);
 }

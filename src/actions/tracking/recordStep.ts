@@ -34,7 +34,7 @@ async function recordHops(change: Change, live: LiveTrip, hops: Hop[]): Promise<
 
   // The first mile in a jurisdiction can resolve its fuel. Other miles only move the totals.
   if (drivenSegments(segments).length > drivenSegments(before.segments).length)
-    change.recheck(trip);
+    change.recheckFuel(trip);
   else if (wholeMiles(trip) !== wholeMiles(before)) change.announce('records');
 
   return markNearBorder(change, { ...live, trip }, hops);
