@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { memo, type ReactElement, type ReactNode } from 'react';
 import { SectionList } from 'react-native';
 
 import { formatDay, type Day } from '@/rules/days';
@@ -18,6 +18,16 @@ interface Props<Item> {
   header?: ReactElement;
   empty: ReactNode;
 }
+
+const DayHeading = memo(function DayHeading({
+  day,
+  total,
+}: {
+  day: Day;
+  total: string;
+}): ReactNode {
+  return <ListHeading title={formatDay(day, 'weekday')} value={total} />;
+});
 
 /** A virtualized list under day headings. It goes in a `Screen` with `scroll={false}`. */
 export function DayList<Item extends { id: string }>({
@@ -42,12 +52,14 @@ export function DayList<Item extends { id: string }>({
       keyExtractor={(item) => item.id}
       renderItem={({ item }) => renderItem(item)}
       renderSectionHeader={({ section }) => (
-        <ListHeading title={formatDay(section.key, 'weekday')} value={totalOf(section.data)} />
+        <DayHeading day={section.key} total={totalOf(section.data)} />
       )}
       ListHeaderComponent={header}
       stickySectionHeadersEnabled={false}
       // Each day counts as two more cells, for its heading and its empty footer.
       initialNumToRender={24}
+      // Two screens of rows each way. The usual ten make each save and return to the list slow.
+      windowSize={5}
       contentContainerStyle={{ paddingHorizontal: 16, paddingBottom: ADD_PILL_ROOM }}
     />
   );
