@@ -1,5 +1,7 @@
 import { DateTime, Duration } from 'luxon';
 
+import { zoneNamed } from './zones';
+
 /** A calendar date, `2026-12-17`. It belongs to no time zone. */
 export type Day = string;
 /** A time on the wall clock, `18:00`. */
@@ -24,14 +26,15 @@ export const WEEKDAYS = [
 
 // The phone's language must not change the digits or calendar of a stored date.
 const locale = 'en-US';
-const inZone = (at: Instant, zone: string): DateTime => DateTime.fromMillis(at, { zone, locale });
+const inZone = (at: Instant, zone: string): DateTime =>
+  DateTime.fromMillis(at, { zone: zoneNamed(zone), locale });
 const onCalendar = (iso: string): DateTime => DateTime.fromISO(iso, { zone: 'utc', locale });
 
 export const dayAt = (at: Instant, zone: string): Day => inZone(at, zone).toFormat('yyyy-MM-dd');
 export const clockTimeAt = (at: Instant, zone: string): ClockTime =>
   inZone(at, zone).toFormat('HH:mm');
 export const instantOf = (day: Day, time: ClockTime, zone: string): Instant =>
-  DateTime.fromISO(`${day}T${time}`, { zone }).toMillis();
+  DateTime.fromISO(`${day}T${time}`, { zone: zoneNamed(zone), locale }).toMillis();
 
 export const isDay = (text: string): boolean =>
   /^\d{4}-\d\d-\d\d$/.test(text) && onCalendar(text).isValid;
@@ -64,12 +67,15 @@ export const formatTimestamp = (at: Instant, zone: string): string =>
   inZone(at, zone).toFormat("yyyy-MM-dd'T'HH:mm:ssZZ");
 
 /** `1:58:12`. */
-export const formatElapsed = (ms: number): string =>
-  Duration.fromMillis(Math.max(0, ms), { locale }).toFormat('h:mm:ss');
+export function formatElapsed(ms: number): string {
+  const elapsed = Math.max(0, ms);
+  // A Duration would format through Intl.NumberFormat, which Hermes has only in part.
+  return `${Math.floor(elapsed / HOUR)}:${inZone(elapsed, 'utc').toFormat('mm:ss')}`;
+}
 
 /** `38 minutes`, `2 hours 5 minutes` or `3 days 4 hours`. */
 export function formatSpan(ms: number): string {
-  const span = Duration.fromObject({ minutes: Math.max(1, Math.round(ms / MINUTE)) });
+  const span = Duration.fromObject({ minutes: Math.max(1, Math.round(ms / MINUTE)) }, { locale });
   return Object.entries(span.shiftTo('days', 'hours', 'minutes').toObject())
     .filter(([, count]) => count > 0)
     .slice(0, 2)

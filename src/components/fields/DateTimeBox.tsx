@@ -16,6 +16,7 @@ export function DateTimeBox({ mode, max, value, ...field }: DateTimeBoxProps): R
       mode,
       value: new Date(isValid(value) ? toInstant(value, zone) : now()),
       maximumDate: max ? new Date(instantOf(max, '23:59', zone)) : undefined,
+      timeZoneName: zone,
     });
     return picked && fromInstant(picked.getTime(), zone);
   }

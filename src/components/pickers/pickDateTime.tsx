@@ -11,6 +11,8 @@ interface Request {
   mode: 'date' | 'time';
   value: Date;
   maximumDate?: Date;
+  /** Named, so that the answer holds if the phone changes zone while the picker is open. */
+  timeZoneName: string;
 }
 
 function IosPicker({
