@@ -1,9 +1,10 @@
-import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useContext, useImperativeHandle, useRef, type ReactNode } from 'react';
+import { Platform, View } from 'react-native';
 
 import { Icon, type IconName } from '../base/Icon';
 import { Pressable } from '../base/Pressable';
 import { Text } from '../base/Text';
+import { RevealContext } from '../layout/ScrollBody';
 import type { FieldState } from './Bound';
 import { FieldFrame, type FieldLook } from './FieldFrame';
 
@@ -45,6 +46,13 @@ export function PickerBox<Value>({
   ref,
   ...look
 }: Props<Value>): ReactNode {
+  const box = useRef<View>(null);
+  const reveal = useContext(RevealContext);
+  // A form focuses its first wrong field. A phone can't focus a button, so it scrolls there.
+  useImperativeHandle(ref, () => ({
+    focus: () => (Platform.OS === 'web' ? box.current?.focus() : reveal(box.current)),
+  }));
+
   async function choose(): Promise<void> {
     const picked = await pick();
     if (picked !== undefined) onChange(picked);
@@ -54,7 +62,7 @@ export function PickerBox<Value>({
   return (
     <FieldFrame {...look}>
       <Pressable
-        ref={ref}
+        ref={box}
         aria-label={`${look.label}: ${look.shown ?? look.placeholder ?? PLACEHOLDER}`}
         accessibilityHint={look.error ?? look.hint}
         disabled={look.disabled}
