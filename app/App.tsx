@@ -21,7 +21,11 @@ export function App({ children }: { children?: ReactNode }): ReactNode {
   const theme = useSettings((settings) => settings.theme);
   const ready = useFontsReady() && done;
 
-  useEffect(() => void startUp(), []);
+  useEffect(() => {
+    // During a trip Android rebuilds the screens in a process that has already started up.
+    const earlier = useStartUp.getState();
+    if (!earlier.done || earlier.failure) void startUp();
+  }, []);
   useEffect(() => {
     if (ready) hide();
   }, [ready]);

@@ -25,7 +25,7 @@ export function Navigation({ children }: { children?: ReactNode }): ReactNode {
   useEffect(() => {
     if (!ready) return;
     return onNotificationOpened((screen) => {
-      closeOverlays();
+      if (!closeOverlays()) return;
       if (screen === 'LiveTrip') navigation.navigate(screen, undefined, { pop: true });
       else navigation.navigate('Tabs', { screen }, { pop: true });
     });

@@ -1,23 +1,23 @@
-import { useMemo, useState, type ReactNode } from 'react';
+import { useEffect, useMemo, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Inert } from '../base/Inert';
 import { confirmDiscard } from './confirm';
 import { DismissalContext } from './dismissal';
-import { useLayers, type Layer } from './layers';
+import { closeLayers, unsavedLayers, useLayers, type Layer } from './layers';
 import { ToastOutlet } from './toast';
 import { useModalBehavior } from './useModalBehavior';
 
 function Overlay({ layer, onTop }: { layer: Layer; onTop: boolean }): ReactNode {
-  const [unsaved, setUnsaved] = useState(false);
   const dismissal = useMemo(
     () => ({
-      setUnsaved,
+      setUnsaved: (unsaved: boolean) =>
+        void (unsaved ? unsavedLayers.add(layer) : unsavedLayers.delete(layer)),
       dismiss: async () => {
-        if (!unsaved || (await confirmDiscard())) layer.close();
+        if (!unsavedLayers.has(layer) || (await confirmDiscard())) layer.close();
       },
     }),
-    [layer, unsaved],
+    [layer],
   );
   const dialog = useModalBehavior(onTop, dismissal.dismiss);
 
@@ -41,6 +41,8 @@ function Overlay({ layer, onTop }: { layer: Layer; onTop: boolean }): ReactNode 
 /** Draws every sheet, dialog and toast over its children. Stacked `Modal`s misbehave on iOS. */
 export function OverlayHost({ children }: { children: ReactNode }): ReactNode {
   const layers = useLayers();
+  // Android can end the screens and keep the process, where overlays would outlive their openers.
+  useEffect(() => closeLayers, []);
   return (
     <View className="flex-1">
       <Inert when={layers.length > 0} role="main" className="flex-1">

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { Keyboard } from 'react-native';
+import { Keyboard, Platform } from 'react-native';
 import { create } from 'zustand';
 
 /** Closes an overlay. With no value, it counts as dismissed. */
@@ -22,7 +22,7 @@ export function openLayer<Value>(
   render: (close: Close<Value>) => ReactNode,
 ): Promise<Value | undefined> {
   // A phone would keep typing into the field behind. A browser blurs it as it turns inert.
-  if (Keyboard.isVisible()) Keyboard.dismiss();
+  if (Platform.OS !== 'web') Keyboard.dismiss();
 
   return new Promise((resolve) => {
     const id = ++lastId;
@@ -34,7 +34,14 @@ export function openLayer<Value>(
   });
 }
 
-/** For when the app changes screens by itself, as on a tapped notification. */
-export function closeOverlays(): void {
-  for (const layer of useLayers.getState()) layer.close();
+/** The overlays that hold typed text. */
+export const unsavedLayers = new WeakSet<Layer>();
+
+export const closeLayers = (): void => useLayers.getState().forEach((layer) => layer.close());
+
+/** Before the app changes screens by itself. With typed text at stake, closes none and says so. */
+export function closeOverlays(): boolean {
+  if (useLayers.getState().some((layer) => unsavedLayers.has(layer))) return false;
+  closeLayers();
+  return true;
 }
