@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Text } from '../base/Text';
-import { Button } from '../buttons/Button';
+import { Button, type Action } from '../buttons/Button';
 import { Columns } from '../layout/Columns';
 import { ScrollBody } from '../layout/ScrollBody';
 import { Appear } from './Appear';
@@ -17,6 +17,8 @@ interface Question {
   /** Null for a dialog that only informs. */
   cancelLabel?: string | null;
   danger?: boolean;
+  /** A third way, which counts as canceling. */
+  link?: Action;
 }
 
 interface Props extends Question {
@@ -29,6 +31,7 @@ function Dialog({
   confirmLabel,
   cancelLabel = 'Cancel',
   danger,
+  link,
   onAnswer,
 }: Props): ReactNode {
   return (
@@ -41,6 +44,16 @@ function Dialog({
                 {title}
               </Text>
               {body ? <Text className="text-center text-soft">{body}</Text> : null}
+              {link && (
+                <Button
+                  variant="text"
+                  label={link.label}
+                  onPress={() => {
+                    onAnswer(false);
+                    link.onPress();
+                  }}
+                />
+              )}
             </View>
             <Columns minWidth={124} gap={8}>
               {cancelLabel !== null && (

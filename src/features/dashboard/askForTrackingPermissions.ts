@@ -1,7 +1,8 @@
 // Each permission is explained before the system asks for it.
 import { changeSettings } from '@/actions/settings';
 import { canCountMiles, checkLocationAccess } from '@/actions/tracking/followGps';
-import { confirm, toast } from '@/components';
+import { toast } from '@/components';
+import { explainPermission } from '@/components/overlay/explainPermission';
 import {
   askForBackgroundLocation,
   askForLocation,
@@ -12,13 +13,10 @@ import {
 import { askForNotifications, notificationAccess } from '@/lib/notifications';
 import { useSettings } from '@/state/settings';
 
-const explained = (title: string, body: string): Promise<boolean> =>
-  confirm({ title, body, confirmLabel: 'Continue', cancelLabel: 'Not now' });
-
 async function offerExtras(access: LocationAccess): Promise<void> {
   const wantsBackground =
     access === 'whileInUse' &&
-    (await explained(
+    (await explainPermission(
       'Keep counting all day',
       'Allow location all the time, so that a trip keeps counting miles when the app is closed or not in use. Location is read only between Start and Stop.',
     ));
@@ -26,7 +24,7 @@ async function offerExtras(access: LocationAccess): Promise<void> {
 
   const wantsAlerts =
     (await notificationAccess()) === 'unasked' &&
-    (await explained(
+    (await explainPermission(
       'Know if GPS stops',
       'Allow notifications, so that Quartermile can tell you if miles stop being counted.',
     ));
@@ -41,7 +39,7 @@ export async function askForTrackingPermissions(): Promise<boolean> {
   if (access === 'unasked') {
     const body =
       'Quartermile uses your precise location during a trip to count miles by state and province. It stays on this phone.';
-    if (!(await explained('Count miles with GPS', body))) return false;
+    if (!(await explainPermission('Count miles with GPS', body))) return false;
   }
   if (access === 'unasked' || access === 'denied') access = await askForLocation();
   await checkLocationAccess();

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
@@ -14,7 +15,7 @@ import {
   useWithPro,
 } from '@/components';
 import { fileUri } from '@/lib/files';
-import { openPdf, type ReceiptDraft } from '@/lib/receipts';
+import { discardTemporary, openPdf, type ReceiptDraft } from '@/lib/receipts';
 import type { Receipt } from '@/rules/records';
 
 import { ReceiptImage } from './ReceiptImage';
@@ -44,15 +45,21 @@ interface Props {
 }
 
 export function ReceiptBox({ stored, edit, onEdit }: Props): ReactNode {
+  const navigation = useNavigation();
   const withPro = useWithPro();
   const { run } = useTask();
   const storedFile = useStoredFile(stored);
   const shown = edit === 'unchanged' ? storedFile : edit;
 
+  async function attach(draft: ReceiptDraft | null): Promise<void> {
+    if (!draft) return;
+    // A large photo takes seconds to shrink, and the form may have been left meanwhile.
+    if (navigation.isFocused()) onEdit(draft);
+    else await discardTemporary(draft.uri);
+  }
+
   const attachFrom = (open: ReceiptSource['open']): (() => void) =>
-    withPro(() =>
-      run('Receipt not attached', () => open().then((draft) => draft && onEdit(draft))),
-    );
+    withPro(() => run('Receipt not attached', () => open().then(attach)));
 
   if (shown === undefined) return <View className="h-28 rounded-xl bg-canvas" />;
   if (shown === null) {

@@ -9,15 +9,16 @@ import { discardTemporary, type ReceiptDraft } from '@/lib/receipts';
 import { ReceiptImage } from './ReceiptImage';
 
 interface ViewfinderProps {
+  torch: boolean;
+  onTorch: (on: boolean) => void;
   onShot: (shot: ReceiptDraft) => void;
   onBroken: () => void;
 }
 
-function Viewfinder({ onShot, onBroken }: ViewfinderProps): ReactNode {
+function Viewfinder({ torch, onTorch, onShot, onBroken }: ViewfinderProps): ReactNode {
   const camera = useRef<CameraView>(null);
   const task = useTask();
   const [ready, setReady] = useState(false);
-  const [torch, setTorch] = useState(false);
 
   async function shoot(): Promise<void> {
     const picture = await camera.current?.takePictureAsync();
@@ -44,7 +45,7 @@ function Viewfinder({ onShot, onBroken }: ViewfinderProps): ReactNode {
           icon={torch ? 'flashlight' : 'flashlight-outline'}
           color={torch ? 'plate' : 'onFill'}
           size={28}
-          onPress={() => setTorch(!torch)}
+          onPress={() => onTorch(!torch)}
         />
         <Pressable
           aria-label="Take photo"
@@ -67,6 +68,8 @@ interface Props {
 
 export function ReceiptCamera({ onUse, onBroken }: Props): ReactNode {
   const [shot, setShot] = useState<ReceiptDraft | null>(null);
+  // Kept here, since a retake is in the same dark as the first try.
+  const [torch, setTorch] = useState(false);
   const used = useRef(false);
   useEffect(
     () => () => {
@@ -75,7 +78,8 @@ export function ReceiptCamera({ onUse, onBroken }: Props): ReactNode {
     [shot],
   );
 
-  if (!shot) return <Viewfinder onShot={setShot} onBroken={onBroken} />;
+  if (!shot)
+    return <Viewfinder torch={torch} onTorch={setTorch} onShot={setShot} onBroken={onBroken} />;
 
   const keep = (): void => {
     used.current = true;

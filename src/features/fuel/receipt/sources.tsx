@@ -2,8 +2,10 @@ import { View } from 'react-native';
 
 import { draftFromLibrary, draftFromPdf } from '@/actions/receiptDrafts';
 import { confirm, openSheet, openViewer, Row, type IconName } from '@/components';
-import { askForCamera } from '@/lib/camera';
+import { explainPermission } from '@/components/overlay/explainPermission';
+import { askForCamera, isCameraUnasked } from '@/lib/camera';
 import type { ReceiptDraft } from '@/lib/receipts';
+import { HAS_SYSTEM_SETTINGS, openSystemSettings } from '@/lib/systemSettings';
 
 import { ReceiptCamera } from './ReceiptCamera';
 
@@ -12,11 +14,19 @@ async function libraryInstead(): Promise<ReceiptDraft | null> {
     title: "The camera isn't available",
     body: 'Allow it for Quartermile in your settings, or choose a photo that you already took.',
     confirmLabel: 'Choose photo',
+    link: HAS_SYSTEM_SETTINGS ? { label: 'Open settings', onPress: openSystemSettings } : undefined,
   });
   return wanted ? draftFromLibrary() : null;
 }
 
+const explainCamera = (): Promise<boolean> =>
+  explainPermission(
+    'Photograph your receipts',
+    'Quartermile uses the camera only for fuel receipts. The photos stay on this phone.',
+  );
+
 async function draftFromCamera(): Promise<ReceiptDraft | null> {
+  if ((await isCameraUnasked()) && !(await explainCamera())) return null;
   if (!(await askForCamera())) return libraryInstead();
   const outcome = await openViewer<ReceiptDraft | 'broken'>({
     title: 'Photograph the receipt',
