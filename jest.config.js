@@ -12,6 +12,21 @@ const moduleNameMapper = {
   ...standIns,
 };
 
+/** The real screens, compiled as Metro compiles them for that platform. */
+const phone = (platform) => ({
+  displayName: platform,
+  preset: `jest-expo/${platform}`,
+  testMatch: [`<rootDir>/test/phone/*.test?(.${platform}).tsx`],
+  globalSetup: '<rootDir>/test/phone/support/buildStyles.js',
+  setupFiles: ['react-native-gesture-handler/jestSetup'],
+  resolver: '<rootDir>/test/phone/support/resolver.js',
+  moduleNameMapper: {
+    ...moduleNameMapper,
+    '\\.css$': '<rootDir>/test/support/asset.js',
+    '^app-services$': '<rootDir>/test/phone/support/services.ts',
+  },
+});
+
 module.exports = {
   testTimeout: 120_000,
   projects: [
@@ -24,5 +39,7 @@ module.exports = {
         '^react-native$': '<rootDir>/dev/phone/react-native.ts',
       },
     },
+    phone('ios'),
+    phone('android'),
   ],
 };

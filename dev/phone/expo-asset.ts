@@ -6,6 +6,7 @@ const known = new Map<number | string, Asset>();
 export class Asset {
   readonly uri: string;
   localUri: string | null = null;
+  downloaded = false;
 
   constructor({ uri }: { uri: string }) {
     this.uri = uri;
@@ -20,6 +21,7 @@ export class Asset {
   /** A pretend asset holds its own name. */
   async downloadAsync(): Promise<this> {
     this.localUri ??= disk.put(`${CACHE}ExponentAsset-${this.uri}`, this.uri);
+    this.downloaded = true;
     return this;
   }
 }

@@ -1,4 +1,5 @@
 // A pretend phone for Node. Each `expo-*` file here stands in for the native module of its name.
+import { camera } from './camera';
 import { disk } from './disk';
 import { haptics } from './expo-haptics';
 import { photos } from './expo-image-manipulator';
@@ -13,6 +14,7 @@ import { system } from './react-native';
 export { CACHE, DOCUMENTS } from './disk';
 export { replaceDatabaseFile } from './expo-sqlite';
 export {
+  camera,
   disk,
   gps,
   haptics,
@@ -30,6 +32,7 @@ export {
 export function resetPhone(): void {
   sqlite.file?.close();
   const parts = [
+    camera,
     disk,
     gps,
     haptics,

@@ -14,6 +14,8 @@ export const system = lasting('system', () => ({
   appState: 'active' as Status,
   /** "app" for the app's own page, or the Android intent. */
   settingsOpened: [] as string[],
+  /** How many screens are keeping the display on. */
+  wakeLocks: 0,
   moveApp(to: Status): void {
     this.appState = to;
     [...app.change].forEach((listener) => listener(to));

@@ -1,0 +1,3 @@
+import { billing } from '../../../dev/services/pretendStore';
+
+export const services = { billing };
