@@ -10,6 +10,8 @@ export const ReceiptImage = ({
   fit?: 'contain' | 'cover';
 }): ReactNode => (
   <Image
+    // Otherwise a replaced receipt stays in sight until the new one has loaded.
+    key={uri}
     source={{ uri }}
     accessibilityLabel="Receipt photo"
     contentFit={fit}
