@@ -42,8 +42,9 @@ export async function writeSupportingRecords(
 
   // Progress is counted in points, and a receipt weighs about a page of them.
   const trips = report.trips.filter((trip) => trip.mode === 'gps').reverse();
-  let work = sum(report.purchases, ({ receipt }) => (receipt ? PAGE : 0));
-  for (const trip of trips) work += await queued(countPoints, trip.id);
+  const work =
+    sum(report.purchases, ({ receipt }) => (receipt ? PAGE : 0)) +
+    (await queued(countPoints, ...trips.map((trip) => trip.id)));
   let done = 0;
   const advance = (by: number): void => onProgress(Math.min(1, (done += by) / work));
 
@@ -72,6 +73,7 @@ export async function writeSupportingRecords(
       while (points.length > 0) {
         readings.push(strToU8(csvLines(readingRows(points, truck.unitNumber, trip.id))));
         advance(points.length);
+        if (points.length < PAGE) break;
         points = await queued(pointsAfter, trip.id, points[points.length - 1].at, PAGE);
       }
     }

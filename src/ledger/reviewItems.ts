@@ -59,7 +59,7 @@ export const openItemCounts = (db: Database, truckId: string | null): Promise<Op
   all<OpenCount>(
     db,
     `SELECT quarter, count(*) AS count FROM reviewItems
-     WHERE state = 'open' AND truckId = coalesce(?, truckId) GROUP BY quarter ORDER BY quarter DESC`,
+     WHERE state = 'open' AND (?1 IS NULL OR truckId = ?1) GROUP BY quarter ORDER BY quarter DESC`,
     truckId,
   );
 

@@ -77,11 +77,12 @@ export async function pointsAfter(
   }));
 }
 
-export async function countPoints(db: Database, tripId: string): Promise<number> {
+export async function countPoints(db: Database, ...tripIds: string[]): Promise<number> {
   const row = await one<{ count: number }>(
     db,
-    `SELECT count(*) AS count FROM trackPoints WHERE track = ${TRACK}`,
-    tripId,
+    `SELECT count(*) AS count FROM trips JOIN trackPoints USING (track)
+     WHERE id IN (SELECT value FROM json_each(?))`,
+    JSON.stringify(tripIds),
   );
   return row?.count ?? 0;
 }
