@@ -3,8 +3,8 @@ import 'tsx/cjs';
 
 import type { ExpoConfig } from 'expo/config';
 
-import { version } from './package.json';
 import { COLORS } from './src/constants/colors';
+import { VERSION } from './src/constants/version';
 
 const IDENTIFIER = 'com.quartermile.app';
 
@@ -24,7 +24,7 @@ const REASONS = {
 const config: ExpoConfig = {
   name: 'Quartermile',
   slug: 'quartermile',
-  version,
+  version: VERSION,
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   icon: icon('icon'),

@@ -23,13 +23,21 @@ function projectPath(source: string): string {
   return inside.replaceAll(sep, '/').replace(/^\//, '');
 }
 
-function sourcesOf(platform: string): string[] {
+function readBuilt(platform: string, names: RegExp): string[] {
   const folder = join(OUTPUT, '_expo', 'static', 'js', platform);
   return readdirSync(folder)
-    .filter((file) => file.endsWith('.map'))
-    .flatMap((file): string[] => JSON.parse(readFileSync(join(folder, file), 'utf8')).sources)
-    .map(projectPath);
+    .filter((file) => names.test(file))
+    .map((file) => readFileSync(join(folder, file), 'utf8'));
 }
+
+const sourcesOf = (platform: string): string[] =>
+  readBuilt(platform, /\.map$/)
+    .flatMap((map): string[] => JSON.parse(map).sources)
+    .map(projectPath);
+
+/** Hermes's maps leave JSON out, so package.json is known by the line that runs this script. */
+const holdsPackageJson = (platform: string): boolean =>
+  readBuilt(platform, /\.(js|hbc)$/).some((bundle) => bundle.includes('scripts/check-release'));
 
 function fail(message: string): void {
   console.error(message);
@@ -42,6 +50,7 @@ for (const platform of PLATFORMS) {
   const sources = sourcesOf(platform);
   const own = sources.filter((source) => source.startsWith('src/'));
   const strays = sources.filter((source) => /^(dev|test)\//.test(source));
+  if (holdsPackageJson(platform)) strays.push('package.json');
   if (strays.length > 0) fail(`${platform}: the release holds ${strays.join(', ')}`);
   else if (own.length === 0) fail(`${platform}: the maps list nothing in src/, so prove nothing`);
   else console.log(`${platform}: ${own.length} files from src/, none from dev/ or test/`);

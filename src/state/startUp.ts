@@ -25,6 +25,8 @@ function keepStoresCurrent(): void {
     if (topics.has('live') || topics.has('records')) void quietly(reloadLiveTrip());
   });
 
+  // The process may have run for days with no screen.
+  followCalendar();
   setInterval(followCalendar, MINUTE);
   onReturn(followCalendar);
 

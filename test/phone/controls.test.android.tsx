@@ -35,8 +35,10 @@ describe('the back button', () => {
     see('Quarter readiness');
   });
 
-  test('asks before dropping the answers in Guided Setup', async () => {
-    await tap('Settings', /Re-run setup/, 'Texas');
+  test('steps back through Guided Setup, then asks before dropping its answers', async () => {
+    await tap('Settings', /Re-run setup/, 'Texas', 'Next');
+    await pressBack();
+    see('Where is your home base?');
     await pressBack();
     await tap('Keep editing');
     expect(control('Texas')).toBeChecked();

@@ -77,6 +77,12 @@ test('screens rebuilt in a running process start clean, and listen only once', a
   expect(gps.calls).toEqual(['start']);
 });
 
+test('a process that began with no screen last quarter opens on this one', async () => {
+  jest.setSystemTime(new Date('2027-01-01T08:00:00-06:00'));
+  await openApp();
+  see('Q1 2027');
+});
+
 test('a failed write is shown, and its miles are saved once there is room', async () => {
   await startTrip();
   disk.room = 0;

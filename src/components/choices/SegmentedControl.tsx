@@ -20,11 +20,7 @@ export function SegmentedControl<Value>({
   onChange,
 }: Props<Value>): ReactNode {
   return (
-    <View
-      role="radiogroup"
-      aria-label={label}
-      className="max-w-full flex-row flex-wrap rounded-xl bg-canvas"
-    >
+    <View role="radiogroup" aria-label={label} className="max-w-full flex-row rounded-xl bg-canvas">
       {options.map((option) => {
         const checked = option.value === value;
         return (
@@ -33,7 +29,7 @@ export function SegmentedControl<Value>({
             role="radio"
             aria-checked={checked}
             onPress={() => onChange(option.value)}
-            className="grow p-1"
+            className="shrink grow p-1"
           >
             <View
               className={`min-h-10 justify-center rounded-lg border px-2 ${checked ? 'border-divider bg-surface' : 'border-canvas bg-canvas'}`}

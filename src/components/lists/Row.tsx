@@ -115,7 +115,8 @@ export function Row({
           {content}
         </View>
       )}
-      {after ? <View className="max-w-full py-1.5">{after}</View> : null}
+      {/* Yoga ignores the basis of a lone flexible child, so without `shrink` this never wraps. */}
+      {after ? <View className="max-w-full shrink py-1.5">{after}</View> : null}
     </View>
   );
 }

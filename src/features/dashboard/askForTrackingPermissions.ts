@@ -1,8 +1,7 @@
 // Each permission is explained before the system asks for it.
 import { changeSettings } from '@/actions/settings';
 import { canCountMiles, checkLocationAccess } from '@/actions/tracking/followGps';
-import { toast } from '@/components';
-import { explainPermission } from '@/components/overlay/explainPermission';
+import { explainPermission, toast } from '@/components';
 import {
   askForBackgroundLocation,
   askForLocation,

@@ -1,8 +1,7 @@
 import { View } from 'react-native';
 
 import { Logo, openSheet, Row, Text } from '@/components';
-
-import { version } from '../../../package.json';
+import { VERSION } from '@/constants/version';
 
 const SECTIONS = {
   Privacy:
@@ -20,7 +19,7 @@ export const showAbout = (): Promise<void> =>
     title: 'About',
     content: () => (
       <>
-        <Row left={<Logo size={48} />} title="Quartermile" subtitle={`Version ${version}`} />
+        <Row left={<Logo size={48} />} title="Quartermile" subtitle={`Version ${VERSION}`} />
         {Object.entries(SECTIONS).map(([title, body]) => (
           <View key={title} className="gap-1">
             <Text variant="strong" role="heading" aria-level={2}>

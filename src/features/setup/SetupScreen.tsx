@@ -12,6 +12,7 @@ import {
   StatusChip,
   Text,
   TruckFields,
+  useBackButton,
   useLeaveGuard,
   useTask,
   useTruckForm,
@@ -41,6 +42,7 @@ function Questions({ profile }: { profile: TruckProfile }): ReactNode {
   const truckTyped = form.formState.isDirty;
   const changed = truckTyped || Object.keys(answers).length > 0;
   const leave = useLeaveGuard(changed);
+  useBackButton(step > 0, () => setStep(step - 1));
 
   function answer(changes: Partial<Settings>): void {
     setAnswers({ ...answers, ...changes });

@@ -1,8 +1,14 @@
 import { View } from 'react-native';
 
 import { draftFromLibrary, draftFromPdf } from '@/actions/receiptDrafts';
-import { confirm, openSheet, openViewer, Row, type IconName } from '@/components';
-import { explainPermission } from '@/components/overlay/explainPermission';
+import {
+  confirm,
+  explainPermission,
+  openSheet,
+  openViewer,
+  Row,
+  type IconName,
+} from '@/components';
 import { askForCamera, isCameraUnasked } from '@/lib/camera';
 import type { ReceiptDraft } from '@/lib/receipts';
 import { HAS_SYSTEM_SETTINGS, openSystemSettings } from '@/lib/systemSettings';
