@@ -14,12 +14,15 @@ import { addDays, instantOf, MINUTE, type Day } from '@/rules/days';
 import { blankFuelForm, type FuelForm } from '@/rules/forms/fuelForm';
 import { tripFormOf, type TripForm } from '@/rules/forms/tripForm';
 import { blankTruckForm } from '@/rules/forms/truckForm';
-import { sum } from '@/rules/lists';
-import { milesBetween } from '@/rules/mileage/distance';
+import { groupBy, sum } from '@/rules/lists';
+import { startTracking, stepBatch } from '@/rules/mileage/step';
 
 import { recordDrive } from '../drives/recordDrive';
 import { LANES } from '../drives/roads';
 import { simulateDrive, withDeadZone } from '../drives/simulate';
+
+// Before this, the fleet typed its trips in.
+const DAYS_BY_GPS = 21;
 
 const TRUCKS = [
   { unit: 112, odometer: 276_410, year: '2021', make: 'Freightliner', model: 'Cascadia' },
@@ -86,24 +89,39 @@ async function drive(
   const fixes = simulateDrive(way === 'out' ? ends.reverse() : ends, startedAt, {
     everySeconds: 60,
   });
-  const miles = sum(
-    fixes.slice(1).map((fix, index) => milesBetween(fixes[index], fix)),
-    Number,
-  );
-
-  const heard = way === 'home through a dead zone' ? withDeadZone(fixes, 29, 67) : fixes;
-  const id = await recordDrive(rig.truckId, heard, {
-    odometers: roll(rig, miles * 1.006),
-    batchSize: heard.length,
-  });
+  const { hops } = stepBatch(startTracking(startedAt), fixes, Infinity);
+  const miles = sum(hops, (hop) => hop.miles);
+  const [startOdometer, endOdometer] = roll(rig, miles * 1.006);
   const [origin, destination] = way === 'out' ? ['Dallas, TX', from] : [from, 'Dallas, TX'];
-  if (id)
-    await describeTrip(id, rig.truckId, {
-      origin,
-      destination,
-      route,
-      notes: `Load ${rig.odometer % 100_000}`,
+  const details = {
+    startOdometer,
+    endOdometer,
+    origin,
+    destination,
+    route,
+    notes: `Load ${rig.odometer % 100_000}`,
+  };
+
+  if (day < addDays(today(), -DAYS_BY_GPS)) {
+    const segments = [...groupBy(hops, (hop) => hop.point.jurisdiction)].map(
+      ([jurisdiction, within]) => ({
+        jurisdiction,
+        distance: sum(within, (hop) => hop.miles).toFixed(0),
+      }),
+    );
+    await describeTrip(newId(), rig.truckId, {
+      ...details,
+      segments,
+      startDay: day,
+      startTime: '06:00',
+      endDay: day,
+      endTime: '13:00',
     });
+  } else {
+    const heard = way === 'home through a dead zone' ? withDeadZone(fixes, 29, 67) : fixes;
+    const id = await recordDrive(rig.truckId, heard, { batchSize: heard.length });
+    if (id) await describeTrip(id, rig.truckId, details);
+  }
   return miles;
 }
 
