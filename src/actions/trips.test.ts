@@ -119,6 +119,24 @@ describe('a manual trip over quarter-end', () => {
     ]);
   });
 
+  test('can have its outer dates corrected, within their quarters', async () => {
+    await saveTrip('a', overnight);
+    const [, { id }] = await app.queued(app.haulOf, 'a');
+    await saveTrip('a', { startDay: '2026-09-29' });
+    await saveTrip(id, { startDay: '2026-10-02', endDay: '2026-10-03' });
+    expect(await tripForm('a')).toMatchObject({
+      startDay: '2026-09-29',
+      endDay: '2026-10-01',
+      endTime: '00:00',
+    });
+    expect(await tripForm(id)).toMatchObject({
+      startDay: '2026-10-01',
+      startTime: '00:00',
+      endDay: '2026-10-03',
+    });
+    await expect(saveTrip('a', { startDay: '2026-06-30' })).rejects.toThrow('quarter');
+  });
+
   test('moves to another truck as a whole', async () => {
     await addTruck('207');
     await saveTrip('a', overnight);
@@ -174,6 +192,14 @@ describe('gaps', () => {
     const shared = await tripOf(trip.id);
     expect(Math.abs(milesOf(shared).KS - milesOf(whole).KS)).toBeLessThan(0.1);
     expect([tripsDistance([shared]), shared.status]).toEqual([tripsDistance([trip]), 'complete']);
+  });
+
+  test('a gap is still shared when a row that it touches was edited first', async () => {
+    const trip = await tripOf(await app.recordDrive('112', withDeadZone(southbound(), 29, 67)));
+    const typed = { ...(await tripForm(trip.id)), segments: rowsOf({ KS: 29, OK: 130 }) };
+    await app.shareGapMiles(trip.id, trip.gaps[0].toAt, typed);
+    const { KS, OK } = milesOf(await tripOf(trip.id));
+    expect([Math.floor(KS), KS + OK]).toEqual([47, 159]);
   });
 
   test('an edit settles only the gaps that touch its jurisdiction', async () => {

@@ -130,7 +130,7 @@ test("a quarter's screens read no track points and scan no table of records", as
   expect(plans.length).toBeGreaterThan(20);
   expect(
     plans.filter((step) =>
-      /SCAN (trips|earlier|segments|gaps|purchases|receipts|reviewItems)/.test(step),
+      /SCAN (trips|near|segments|gaps|purchases|receipts|reviewItems)/.test(step),
     ),
   ).toEqual([]);
 });

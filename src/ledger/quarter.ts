@@ -4,7 +4,7 @@ import type { QuarterRecords } from '@/rules/report/report';
 
 import { purchasesInQuarter } from './purchases';
 import { itemsInQuarter } from './reviewItems';
-import { tripsInQuarter, tripsJustBefore } from './trips';
+import { tripsInQuarter, tripsAround } from './trips';
 import { allTrucks } from './trucks';
 
 /** What the Dashboard and Reports are worked out from. It never reads a track point. */
@@ -19,5 +19,5 @@ export const quarterRecords = async (
   trips: await tripsInQuarter(db, quarter, truckId),
   purchases: await purchasesInQuarter(db, quarter, truckId),
   items: await itemsInQuarter(db, quarter, truckId),
-  earlierTrips: await tripsJustBefore(db, quarter),
+  neighboringTrips: await tripsAround(db, quarter),
 });

@@ -1,6 +1,6 @@
 import type { Database } from '@/lib/database';
 import type { Jurisdiction } from '@/rules/jurisdictions';
-import { firstDayOf, type Quarter } from '@/rules/quarters';
+import { firstDayOf, lastDayOf, type Quarter } from '@/rules/quarters';
 import type { Gap, Trip } from '@/rules/records';
 
 import type { Change, TruckQuarter } from './change';
@@ -55,14 +55,24 @@ export async function jurisdictionsDriven(
   return new Set(rows.map((row) => row.jurisdiction));
 }
 
-/** Each truck's last day of trips before the quarter. */
-export const tripsJustBefore = (db: Database, quarter: Quarter): Promise<Trip[]> =>
+/** Each truck's trips on either side of a quarter, as far as its nearest odometer reading within 100 trips. */
+export const tripsAround = (db: Database, quarter: Quarter): Promise<Trip[]> =>
   tripsWhere(
     db,
-    `track IN (SELECT earlier.track FROM trucks CROSS JOIN trips AS earlier
-               WHERE earlier.truckId = trucks.id
-                 AND earlier.day = (SELECT max(day) FROM trips WHERE truckId = trucks.id AND day < ?))`,
+    `track IN (
+       SELECT near.track FROM trucks CROSS JOIN trips AS near
+       WHERE near.truckId = trucks.id AND near.day < ?1 AND near.day >= (
+         SELECT max(day) FROM (SELECT day, startOdometer, endOdometer FROM trips
+                               WHERE truckId = trucks.id AND day < ?1 ORDER BY day DESC LIMIT 100)
+         WHERE coalesce(endOdometer, startOdometer) IS NOT NULL)
+       UNION ALL
+       SELECT near.track FROM trucks CROSS JOIN trips AS near
+       WHERE near.truckId = trucks.id AND near.day > ?2 AND near.day <= (
+         SELECT min(day) FROM (SELECT day, startOdometer FROM trips
+                               WHERE truckId = trucks.id AND day > ?2 ORDER BY day LIMIT 100)
+         WHERE startOdometer IS NOT NULL))`,
     firstDayOf(quarter),
+    lastDayOf(quarter),
   );
 
 export async function putSegments({ db }: Change, { id, segments }: Trip): Promise<void> {

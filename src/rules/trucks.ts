@@ -1,8 +1,9 @@
 import type { DistanceUnit } from './amounts';
 import type { Trip, Truck } from './records';
 
-/** `Unit 112`. */
-export const unitName = (truck: Truck): string => `Unit ${truck.unitNumber}`;
+/** `Unit 112`, also when the driver typed the word. */
+export const unitName = ({ unitNumber }: Pick<Truck, 'unitNumber'>): string =>
+  /^unit\b/i.test(unitNumber) ? unitNumber : `Unit ${unitNumber}`;
 
 /** `2021 Freightliner Cascadia`, or as much of that as is known. */
 export const describeTruck = ({ year, make, model }: Truck): string =>

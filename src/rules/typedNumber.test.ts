@@ -44,6 +44,8 @@ test.each([
 test.each([
   ['liters', '1,100', 'That could be 1100 or 1.1. Type it one of those ways.'],
   ['liters', '1200', 'Enter 1,135.623 L or less.'],
+  ['liters', '1,200', 'Enter 1,135.623 L or less. For 1.2, type it with a dot.'],
+  ['gallons', '1,000', 'Enter 300 gal or less. For 1, type it with a dot.'],
   ['gallons', '300.001', 'Enter 300 gal or less.'],
   ['gallons', '0', 'Enter more than 0.'],
   ['gallons', '400 L', 'Enter a number, like 142.6.'],

@@ -54,11 +54,14 @@ export function readNumber(typed: string, limits: NumberLimits): TypedNumber {
     .map(({ whole, decimals }) => Number(whole + decimals.padEnd(places, '0')));
   if (amounts.length === 0) return refuse(`Use at most ${countOf(places, 'decimal place')}.`);
 
+  const limit =
+    units[0] === '$' ? `$${shortAmount(max, places)}` : `${shortAmount(max, places)} ${units[0]}`;
   const [amount, other] = amounts.filter((each) => each >= min && each <= max);
-  if (amount === undefined) {
-    const limit =
-      units[0] === '$' ? `$${shortAmount(max, places)}` : `${shortAmount(max, places)} ${units[0]}`;
+  if (amount === undefined)
     return refuse(Math.min(...amounts) < min ? tooSmall : `Enter ${limit} or less.`);
+  // `1,200` is far more likely a number over the limit than it is 1.2.
+  if (amounts[0] > max && /^\d,\d{3}$/.test(digits)) {
+    return refuse(`Enter ${limit} or less. For ${amount / 10 ** places}, type it with a dot.`);
   }
   if (other !== undefined) {
     const [large, small] = [amount, other].map((each) => each / 10 ** places);

@@ -46,7 +46,7 @@ function crowdedReport(name) {
     truckId: null,
     trucks,
     trips: [],
-    earlierTrips: [],
+    neighboringTrips: [],
     purchases,
     items,
   });

@@ -98,7 +98,7 @@ test('Start asks for the truck and offers its last reading, and Stop checks the 
   await driver.fill({ 'End odometer': 412_000 });
   await driver.tap('Stop Trip');
   await driver.see("Can't be less than the start, 412,880.");
-  await driver.tap('Skip');
+  await driver.tap('Skip odometer');
   await expect(driver.field('Start odometer')).toHaveValue('412,880');
   await expect(driver.field('End odometer')).toHaveValue('');
 });

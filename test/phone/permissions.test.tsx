@@ -79,7 +79,7 @@ test('location switched off without leaving the app is noticed', async () => {
 test('with background location refused, the trip is counted under a warning', async () => {
   gps.access = gps.answer = 'whileInUse';
   await openWithTruck();
-  await tap('Start Trip', 'Continue', 'Skip');
+  await tap('Start Trip', 'Continue', 'Skip odometer');
   await drive(0, 1);
   see('Keep Quartermile open', '1.00');
   await tap('Open settings');

@@ -54,7 +54,7 @@ test('a trip is tracked with the screen awake, and its quarter goes to the share
 
   await tap('Back');
   expect(system.wakeLocks).toBe(0);
-  await tap(/Trip in progress/, 'Stop Trip', 'Skip');
+  await tap(/Trip in progress/, 'Stop Trip', 'Skip odometer');
   expect(screen.getByLabelText('Texas miles')).toHaveDisplayValue('3.01');
   expect(system.wakeLocks).toBe(0);
 

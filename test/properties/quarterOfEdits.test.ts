@@ -172,6 +172,9 @@ async function apply({ kind, pick, ...edit }, { trips, purchases, items }, newId
       .filter(({ state }) => state !== 'resolved')
       .sort((a, b) => `${a.day}${a.reason}`.localeCompare(`${b.day}${b.reason}`)),
   );
+  const trip = oneOf(trips, 2);
+  // A part of a split trip can't leave its quarter.
+  const isSplit = trips.some((part) => part !== trip && part.haulId === trip?.haulId);
   const gapped = oneOf(trips.filter((trip) => trip.gaps.length > 0));
   const dates = edit.overnight
     ? { startDay: '2026-09-30', endDay: '2026-10-01' }
@@ -182,10 +185,8 @@ async function apply({ kind, pick, ...edit }, { trips, purchases, items }, newId
     });
   await {
     trip: () =>
-      saveTrip(oneOf(trips, 2)?.id ?? newId, {
-        ...dates,
-        startTime: '08:00',
-        endTime: '09:00',
+      saveTrip(trip?.id ?? newId, {
+        ...(!isSplit && { ...dates, startTime: '08:00', endTime: '09:00' }),
         ...edit.form,
       }),
     fuel: async () =>

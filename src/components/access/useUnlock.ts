@@ -6,6 +6,7 @@ import { changeSettings } from '@/actions/settings';
 import { useSettings } from '@/state/settings';
 
 import { useTask } from '../feedback/useTask';
+import { hasUnsavedForm } from '../navigation/useLeaveGuard';
 import { toast } from '../overlay/toast';
 
 interface Unlock {
@@ -21,6 +22,8 @@ export function useUnlock(): Unlock {
 
   function unlocked(): void {
     toast('Pro is active.');
+    // Pro lapsed in the middle of a form, which is still waiting underneath.
+    if (hasUnsavedForm()) return navigation.goBack();
     navigation.navigate('Tabs', { screen: 'Dashboard' }, { pop: true });
     if (useSettings.getState().setupOffered) return;
     navigation.navigate('Setup');

@@ -1,7 +1,13 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
-import { useRef } from 'react';
+import { useEffect, useRef } from 'react';
+
+import { guardUnload } from '@/lib/unload';
 
 import { confirmDiscard } from '../overlay/confirm';
+
+let unsavedForms = 0;
+
+export const hasUnsavedForm = (): boolean => unsavedForms > 0;
 
 /**
  * Asks before a screen with unsaved changes is left. After a save or delete, call the function
@@ -10,6 +16,16 @@ import { confirmDiscard } from '../overlay/confirm';
 export function useLeaveGuard(unsaved: boolean): (go?: () => void) => void {
   const navigation = useNavigation();
   const saved = useRef(false);
+
+  useEffect(() => {
+    if (!unsaved) return;
+    unsavedForms++;
+    const release = guardUnload();
+    return () => {
+      unsavedForms--;
+      release();
+    };
+  }, [unsaved]);
 
   usePreventRemove(unsaved, async ({ data }) => {
     if (saved.current || (await confirmDiscard())) navigation.dispatch(data.action);

@@ -5,6 +5,7 @@ import { Inert } from '../base/Inert';
 import { confirmDiscard } from './confirm';
 import { DismissalContext } from './dismissal';
 import { closeLayers, unsavedLayers, useLayers, type Layer } from './layers';
+import { TapShield } from './TapShield';
 import { ToastOutlet } from './toast';
 import { useModalBehavior } from './useModalBehavior';
 
@@ -33,6 +34,7 @@ function Overlay({ layer, onTop }: { layer: Layer; onTop: boolean }): ReactNode 
         className="flex-1 web:outline-none"
       >
         <DismissalContext value={dismissal}>{layer.content}</DismissalContext>
+        <TapShield />
       </View>
     </Inert>
   );

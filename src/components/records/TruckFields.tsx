@@ -47,7 +47,13 @@ export function TruckFields({ form, hasRecords, disabled }: Props): ReactNode {
       </Columns>
       <Columns>
         <NumberField {...field} name="year" label="Year" inputMode="numeric" />
-        <SelectField {...field} name="fuelType" label="Fuel type" options={FUELS} />
+        <SelectField
+          {...field}
+          name="fuelType"
+          label="Fuel type"
+          options={FUELS}
+          hint={hasRecords ? 'A change applies to its past miles too.' : undefined}
+        />
       </Columns>
       <TextField {...code} name="vin" label="VIN" />
       <Columns>

@@ -55,7 +55,7 @@ export function OdometerForm({
           hint={
             atStart === null
               ? 'Auditors check your miles against it.'
-              : `It read ${formatOdometer(atStart)} at the start.`
+              : `It read ${formatOdometer(atStart)} at the start. If that is wrong, skip this and correct both on the next screen.`
           }
         />
         {lastKnown !== null && (
@@ -71,14 +71,12 @@ export function OdometerForm({
       </View>
       <ButtonRow>
         <Button
-          large
           variant="outline"
-          label="Skip"
+          label="Skip odometer"
           disabled={task.busy}
           onPress={() => finish('')}
         />
         <Button
-          large
           label={`${act} Trip`}
           busy={task.busy}
           onPress={handleSubmit(({ reading }) => finish(reading))}

@@ -94,7 +94,7 @@ export function FuelScreen({
               ) : (
                 <EmptyState
                   icon="water-outline"
-                  title="No fuel this quarter."
+                  title={truckId ? 'No fuel for this truck.' : 'No fuel this quarter.'}
                   body="Add each fuel stop with its receipt, to get credit for the tax you paid at the pump."
                 />
               )

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { referenceDiesel } from '@/actions/fuelHints';
 import { Card, ChipButton, Columns, NumberField, Text, useWithPro } from '@/components';
 import { formatAmount, VOLUME_NAMES } from '@/rules/format';
-import { typedAmounts, type FuelForm } from '@/rules/forms/fuelForm';
+import { typedAmounts, unitDoubt, type FuelForm } from '@/rules/forms/fuelForm';
 import { currencyOf, unitPrice } from '@/rules/fuel';
 import { usePro } from '@/state/settings';
 
@@ -35,6 +35,7 @@ export function PumpFields({
           {...field}
           name="quantity"
           label={VOLUME_NAMES[unit]}
+          hint={unitDoubt(jurisdiction, unit)}
           autoFocus={autoFocus}
           returnKeyType="next"
           onSubmitEditing={() => form.setFocus('totalCost')}

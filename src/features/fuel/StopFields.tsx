@@ -16,14 +16,13 @@ import {
 } from '@/components';
 import type { Seller } from '@/ledger/purchases';
 import { odometerUnitIn } from '@/rules/forms/formContext';
-import { pumpUnit, type FuelForm } from '@/rules/forms/fuelForm';
+import type { FuelForm } from '@/rules/forms/fuelForm';
 import { FUEL_NAMES, FUEL_TYPES, isTruckFuel } from '@/rules/fuel';
-import type { Jurisdiction } from '@/rules/jurisdictions';
 import type { Truck } from '@/rules/records';
 import { truckOf } from '@/rules/trucks';
-import { usePro, useSettings } from '@/state/settings';
+import { usePro } from '@/state/settings';
 
-type Form = UseFormReturn<FuelForm>;
+import { moveTo } from './moveTo';
 
 const OFF_THE_RETURN = 'Kept, but not on the return.';
 const FUELS = FUEL_TYPES.map((value) => ({
@@ -32,15 +31,8 @@ const FUELS = FUEL_TYPES.map((value) => ({
   detail: isTruckFuel(value) ? undefined : OFF_THE_RETURN,
 }));
 
-/** A quantity that is already typed keeps its unit. */
-function moveTo({ getValues, setValue }: Form, jurisdiction: Jurisdiction): void {
-  setValue('jurisdiction', jurisdiction);
-  if (getValues('quantity') === '')
-    setValue('unit', pumpUnit(jurisdiction, useSettings.getState().volumeUnit));
-}
-
 interface Props {
-  form: Form;
+  form: UseFormReturn<FuelForm>;
   trucks: Truck[];
   sellers: Seller[];
 }
@@ -50,21 +42,23 @@ export function StopFields({ form, trucks, sellers }: Props): ReactNode {
   const { control, getValues, setValue } = form;
   const pro = usePro();
   const field = { control, disabled: !pro };
-  const [truckId, vendor, fuelType] = useWatch({
+  const [truckId, vendor, fuelType, jurisdiction] = useWatch({
     control,
-    name: ['truckId', 'vendor', 'fuelType'],
+    name: ['truckId', 'vendor', 'fuelType', 'jurisdiction'],
   });
 
   useEffect(() => {
     const isBlank = (): boolean => form.getValues('jurisdiction') === null;
-    if (isBlank())
-      void currentJurisdiction().then((here) => here && isBlank() && moveTo(form, here));
+    if (!isBlank()) return;
+    void currentJurisdiction().then(async (here) => {
+      if (here && isBlank()) await moveTo(form, null, here);
+    });
   }, [form]);
 
   function takeSeller(seller: Seller): void {
     setValue('vendor', seller.vendor, { shouldDirty: true });
     // A chain has stops in many places, so an address from elsewhere would be wrong.
-    if (seller.jurisdiction === getValues('jurisdiction') && getValues('sellerAddress') === '') {
+    if (seller.jurisdiction === jurisdiction && getValues('sellerAddress') === '') {
       setValue('sellerAddress', seller.sellerAddress);
     }
   }
@@ -81,7 +75,7 @@ export function StopFields({ form, trucks, sellers }: Props): ReactNode {
           {...field}
           name="jurisdiction"
           label="Jurisdiction"
-          onChange={(code) => moveTo(form, code)}
+          onChange={(code) => moveTo(form, jurisdiction, code)}
         />
       </Columns>
       <TextField {...field} name="vendor" label="Vendor" autoCapitalize="words" />
@@ -101,7 +95,7 @@ export function StopFields({ form, trucks, sellers }: Props): ReactNode {
           {...field}
           name="truckId"
           label="Truck"
-          options={truckOptions(trucks, truckId)}
+          options={truckOptions(trucks, form.formState.defaultValues?.truckId ?? truckId)}
           onChange={followTruck}
         />
         <SelectField

@@ -15,12 +15,16 @@ import { Notices } from './Notices';
 import { PreviewTable } from './PreviewTable';
 import { UnfinishedBanner } from './UnfinishedBanner';
 
-function economyOf({ mpg, kmPerLiter }: Report, metric: boolean): string {
-  if (mpg === null) return 'No fuel yet';
-  return (
-    formatAmount(mpg, 2) +
-    (metric && kmPerLiter !== null ? ` · ${formatAmount(kmPerLiter, 2)} km/L` : '')
-  );
+function economyOf(report: Report | null, metric: boolean): { caption: string; summary: string } {
+  const { mpg = null, kmPerLiter = null } = report ?? {};
+  if (mpg === null || kmPerLiter === null)
+    return { caption: 'Miles per gallon', summary: 'No fuel yet' };
+  return metric
+    ? {
+        caption: `${formatAmount(kmPerLiter, 2)} km per liter`,
+        summary: `${formatAmount(mpg, 2)} MPG`,
+      }
+    : { caption: 'Miles per gallon', summary: formatAmount(mpg, 2) };
 }
 
 export function ReportsScreen(): ReactNode {
@@ -40,13 +44,7 @@ export function ReportsScreen(): ReactNode {
   return (
     <Screen
       className="gap-3 px-4 pb-4"
-      header={
-        <QuarterHeader
-          title="Reports"
-          caption="Miles per gallon"
-          summary={report ? economyOf(report, unit === 'L') : '–'}
-        />
-      }
+      header={<QuarterHeader title="Reports" {...economyOf(report, unit === 'L')} />}
       footer={report && <ExportButtons report={report} />}
     >
       {report ? (
@@ -61,7 +59,7 @@ export function ReportsScreen(): ReactNode {
           )}
           <UnfinishedBanner report={report} />
           <PreviewTable report={report} unit={unit} />
-          <Notices notices={report.notices} />
+          <Notices report={report} />
           <OtherExports report={report} />
         </>
       ) : (
@@ -70,7 +68,7 @@ export function ReportsScreen(): ReactNode {
             <EmptyState
               icon="document-text-outline"
               title="No records this quarter."
-              body="Add trips and fuel, and their totals by jurisdiction show here."
+              body={`Add trips and fuel${truckId ? ' for this truck' : ''}, and their totals by jurisdiction show here.`}
             />
           )}
         </Loaded>

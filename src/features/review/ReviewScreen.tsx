@@ -94,6 +94,7 @@ export function ReviewScreen({
             tabIndex={Platform.OS === 'web' ? 0 : undefined}
             stickySectionHeadersEnabled={false}
             initialNumToRender={20}
+            windowSize={5}
             contentContainerStyle={{ flexGrow: 1 }}
             ListHeaderComponent={<OtherQuarters />}
             ListEmptyComponent={
@@ -107,7 +108,7 @@ export function ReviewScreen({
                 <EmptyState
                   tone="good"
                   icon="checkmark-circle-outline"
-                  title="Nothing to review."
+                  title={truckId ? 'Nothing to review for this truck.' : 'Nothing to review.'}
                   body="Trips and fuel are checked as you save them. Anything that needs a look shows here."
                 />
               )

@@ -21,6 +21,7 @@ import { allTrucks, truckProfile, type TruckProfile } from '@/ledger/trucks';
 import type { Database } from '@/lib/database';
 import { blankTruckForm } from '@/rules/forms/truckForm';
 import type { Settings } from '@/rules/settings';
+import { unitName } from '@/rules/trucks';
 import { useSettings } from '@/state/settings';
 import { useQuery } from '@/state/useQuery';
 
@@ -104,7 +105,7 @@ function Questions({ profile }: { profile: TruckProfile }): ReactNode {
         <StatusChip label={`${step + 1} / ${STEPS.length}`} />
       </View>
       <Text variant="note" className="-mt-1 mb-1">
-        {why}
+        {!Answers && profile.truck ? `This edits ${unitName(profile.truck)}. ${why}` : why}
       </Text>
       {Answers ? (
         <Answers settings={settings} onChange={answer} />

@@ -5,7 +5,8 @@ import { View } from 'react-native';
 import { Text } from '@/components';
 import { DISTANCE_NAMES, formatDistance } from '@/rules/format';
 import { odometerUnitIn } from '@/rules/forms/formContext';
-import { crossesQuarterEnd, hasFixedTimes, type TripForm } from '@/rules/forms/tripForm';
+import type { TripForm } from '@/rules/forms/tripForm';
+import { crossesQuarterEnd } from '@/rules/forms/tripTimes';
 import { typedTotal } from '@/rules/forms/typedTotal';
 import { formatQuarter, quarterOf, shiftQuarter } from '@/rules/quarters';
 
@@ -23,7 +24,7 @@ export function DistanceTables({
   const values = useWatch({ control }) as TripForm;
   const unit = odometerUnitIn(sheet, values.truckId);
   const { total, verdict } = typedTotal(values, unit, sheet.trip, sheet.haul);
-  const splits = !hasFixedTimes(sheet.haul) && crossesQuarterEnd(values);
+  const splits = sheet.haul.length < 2 && crossesQuarterEnd(values);
   const titleOf = (side: number): string =>
     `${DISTANCE_NAMES[unit]} in ${formatQuarter(shiftQuarter(quarterOf(values.startDay), side))}`;
 

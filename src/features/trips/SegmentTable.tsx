@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import {
   ChipButton,
+  confirm,
   IconButton,
   JurisdictionBadge,
   NumberField,
@@ -13,7 +14,7 @@ import {
   useWithPro,
 } from '@/components';
 import { milesIn, toHundredths, type DistanceUnit } from '@/rules/amounts';
-import { DISTANCE_NAMES, formatAmount } from '@/rules/format';
+import { DISTANCE_NAMES, formatAmount, formatDistance } from '@/rules/format';
 import { typedSegments, type TripForm } from '@/rules/forms/tripForm';
 import { isNonIfta, jurisdictionName, type Jurisdiction } from '@/rules/jurisdictions';
 import type { Segment } from '@/rules/records';
@@ -39,6 +40,19 @@ export function SegmentTable({ control, name, title, unit, stored = [] }: Props)
     const jurisdiction = await pickJurisdiction({ exclude: fields.map((row) => row.jurisdiction) });
     if (jurisdiction)
       append({ jurisdiction, distance: '' }, { focusName: `${name}.${fields.length}.distance` });
+  }
+
+  async function askToRemove(index: number): Promise<void> {
+    const { jurisdiction, distance } = typed[index];
+    const sure =
+      distance === 0 ||
+      (await confirm({
+        title: `Remove ${jurisdictionName(jurisdiction)}?`,
+        body: `Its ${formatDistance(distance, unit)} will leave this trip.`,
+        confirmLabel: 'Remove',
+        danger: true,
+      }));
+    if (sure) remove(index);
   }
 
   /** Once a GPS figure is edited, what was measured stays in sight. */
@@ -97,7 +111,7 @@ export function SegmentTable({ control, name, title, unit, stored = [] }: Props)
                 icon="close"
                 size={20}
                 label={`Remove ${jurisdictionName(jurisdiction)}`}
-                onPress={() => remove(index)}
+                onPress={() => askToRemove(index)}
                 className="-mr-3.5"
               />
             )

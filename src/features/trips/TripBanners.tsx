@@ -1,10 +1,11 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
-import { assignUnknownMiles, shareGapMiles } from '@/actions/trips';
+import { assignUnknownMiles, saveTrip, shareGapMiles } from '@/actions/trips';
 import { Banner, ItemBanner, pickJurisdiction } from '@/components';
 import { formatDistance } from '@/rules/format';
 import { odometerUnitIn } from '@/rules/forms/formContext';
+import type { TripForm } from '@/rules/forms/tripForm';
 import { UNKNOWN } from '@/rules/jurisdictions';
 import { formatQuarter } from '@/rules/quarters';
 import { reasonForGap, type Reason } from '@/rules/review/findings';
@@ -19,18 +20,19 @@ const ITEMIZED: Reason[] = ['gps_gap', 'unknown_jurisdiction'];
 
 interface Props {
   sheet: TripSheet;
-  afterSaving: (fix: () => Promise<unknown>) => () => void;
+  fixWith: (fix: (typed: TripForm) => Promise<unknown>) => () => void;
 }
 
 /** What happened on the trip, and what to do about it. */
-export function TripBanners({ sheet, afterSaving }: Props): ReactNode {
+export function TripBanners({ sheet, fixWith }: Props): ReactNode {
   const { trip, haul, items } = sheet;
   const navigation = useNavigation();
   const unit = odometerUnitIn(sheet, trip.truckId);
   const open = items.filter(isOpen).map((item) => item.reason);
   const unknown = distanceOf(segmentIn(trip.segments, UNKNOWN), unit);
 
-  async function assign(): Promise<void> {
+  async function assign(typed: TripForm): Promise<void> {
+    await saveTrip(trip.id, typed);
     const jurisdiction = await pickJurisdiction({ title: 'Where were you?' });
     if (jurisdiction) await assignUnknownMiles(trip.id, jurisdiction);
   }
@@ -41,7 +43,7 @@ export function TripBanners({ sheet, afterSaving }: Props): ReactNode {
         .filter((gap) => !gap.settled && open.includes(reasonForGap(gap)))
         .map((gap) => {
           const { offer, ...words } = describeGap(gap, trip.timeZone, unit);
-          const onPress = afterSaving(() => shareGapMiles(trip.id, gap.toAt));
+          const onPress = fixWith((typed) => shareGapMiles(trip.id, gap.toAt, typed));
           return (
             <Banner
               key={gap.toAt}
@@ -56,7 +58,7 @@ export function TripBanners({ sheet, afterSaving }: Props): ReactNode {
           tone="warning"
           title={`${formatDistance(unknown, unit)} in no known jurisdiction`}
           body="GPS put the truck outside every state and province."
-          actions={[{ label: 'Assign them', onPress: afterSaving(assign) }]}
+          actions={[{ label: 'Assign them', onPress: fixWith(assign) }]}
         />
       )}
       {items

@@ -45,30 +45,31 @@ export function TripEditor({ sheet, isNew }: { sheet: TripSheet; isNew: boolean 
     showRecord(values.startDay, values.truckId);
   }
 
+  const others = sheet.haul.length > 1 ? ' The rest of the trip, across quarter-end, stays.' : '';
   const { saveButton, deleteButton } = useRecordForm(form, {
     noun: 'trip',
     save,
     remove: () => deleteTrip(trip.id),
-    loss: `Its ${formatDistance(totalDistance(trip.segments))} will leave your reports.`,
+    loss: `Its ${formatDistance(totalDistance(trip.segments))} will leave your reports.${others}`,
   });
 
-  /** A one-tap fix works on the stored trip, so anything typed is saved first. */
-  const afterSaving = (fix: () => Promise<unknown>): (() => void) =>
+  /** A one-tap fix saves what has been typed along with it, and stays on the screen. */
+  const fixWith = (fix: (values: TripForm) => Promise<unknown>): (() => void) =>
     withPro(
       form.handleSubmit((values) =>
         run('Not saved', async () => {
-          await save(values);
+          await fix(values);
           form.reset(values);
-          await fix();
         }),
       ),
     );
 
-  const review = afterSaving(() =>
-    askForNote('Mark reviewed', "This dismisses the trip's open items.", (note) =>
+  const review = fixWith(async (values) => {
+    await save(values);
+    await askForNote('Mark reviewed', "This dismisses the trip's open items.", (note) =>
       markReviewed(trip.id, note),
-    ),
-  );
+    );
+  });
 
   return (
     <Screen
@@ -95,7 +96,7 @@ export function TripEditor({ sheet, isNew }: { sheet: TripSheet; isNew: boolean 
     >
       <View className="gap-3 p-4">
         <ReadOnlyBanner />
-        {!isNew && <TripBanners sheet={sheet} afterSaving={afterSaving} />}
+        {!isNew && <TripBanners sheet={sheet} fixWith={fixWith} />}
         <TripFields form={form} sheet={sheet} />
       </View>
       <Band />

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useRef, type ReactNode } from 'react';
 import { useWatch, type UseFormReturn } from 'react-hook-form';
 import { View } from 'react-native';
 
@@ -15,10 +15,11 @@ import {
 } from '@/components';
 import { formatTimes, type Day } from '@/rules/days';
 import { odometerUnitIn } from '@/rules/forms/formContext';
-import { convertStoredRows, hasFixedTimes, type TripForm } from '@/rules/forms/tripForm';
-import type { Trip } from '@/rules/records';
+import type { TripForm } from '@/rules/forms/tripForm';
+import { innerEnds } from '@/rules/forms/tripTimes';
 import { usePro } from '@/state/settings';
 
+import { changeUnit } from './changeUnit';
 import type { TripSheet } from './tripSheet';
 
 /** The truck, the times and the odometers. */
@@ -29,34 +30,28 @@ export function TripFields({
   form: UseFormReturn<TripForm>;
   sheet: TripSheet;
 }): ReactNode {
-  const { trip, haul, trucks } = sheet;
+  const { trip, trucks } = sheet;
   const { control, getValues, setValue } = form;
-  const [truckId, startDay] = useWatch({ control, name: ['truckId', 'startDay'] });
-  const unit = odometerUnitIn(sheet, truckId);
-  const fixedTimes = hasFixedTimes(haul);
-  const field = { control, disabled: !usePro() };
-  const date = { ...field, max: today(trip.timeZone) };
+  const unit = odometerUnitIn(sheet, useWatch({ control, name: 'truckId' }));
+  const readOnly = !usePro();
+  const inner = innerEnds(sheet);
+  const [start, end] = [inner.start, inner.end].map((isInner) => ({
+    control,
+    disabled: readOnly || isInner,
+  }));
+  const noReading = (isInner: boolean): string | undefined =>
+    isInner ? 'None at quarter-end.' : undefined;
+  const max = today(trip.timeZone);
 
-  // Where two parts of a split trip meet, nobody read the odometer.
-  const odometerOf = (outerPart: Trip = trip): typeof field & { suffix: string; hint?: string } =>
-    outerPart.id === trip.id
-      ? { ...field, suffix: unit }
-      : { ...field, suffix: unit, disabled: true, hint: 'None at quarter-end.' };
-
-  const followTruck = (id: string): void =>
-    setValue(
-      'segments',
-      convertStoredRows(getValues('segments'), trip, unit, odometerUnitIn(sheet, id)),
-    );
-
-  // Most trips end on the day that they start.
-  function followStartDay(day: Day): void {
-    if (getValues('endDay') === startDay) setValue('endDay', day);
+  // Most trips end on the day that they start, so the end follows until it has a day of its own.
+  const endFollows = useRef(getValues('endDay') === getValues('startDay'));
+  function followStart(day: Day): void {
+    if (endFollows.current) setValue('endDay', day);
   }
 
   return (
     <>
-      {fixedTimes && (
+      {trip.mode === 'gps' && (
         <View className="flex-row items-center gap-1.5">
           <Icon name="time-outline" size={18} color="muted" />
           <Text variant="note" className="shrink text-soft">
@@ -65,30 +60,51 @@ export function TripFields({
         </View>
       )}
       <SelectField
-        {...field}
+        control={control}
+        disabled={readOnly}
         name="truckId"
         label="Truck"
         options={truckOptions(trucks, trip.truckId)}
-        onChange={followTruck}
+        onChange={(truckId) => changeUnit(form, trip, unit, odometerUnitIn(sheet, truckId))}
       />
-      {!fixedTimes && (
+      {trip.mode === 'manual' && (
         <>
           <Columns>
-            <DateField {...date} name="startDay" label="Start date" onChange={followStartDay} />
-            <TimeField {...field} name="startTime" label="Start time" />
+            <DateField
+              {...start}
+              name="startDay"
+              label="Start date"
+              max={max}
+              onChange={followStart}
+            />
+            <TimeField {...start} name="startTime" label="Start time" />
           </Columns>
           <Columns>
-            <DateField {...date} name="endDay" label="End date" />
-            <TimeField {...field} name="endTime" label="End time" />
+            <DateField
+              {...end}
+              name="endDay"
+              label="End date"
+              max={max}
+              onChange={() => (endFollows.current = false)}
+            />
+            <TimeField {...end} name="endTime" label="End time" />
           </Columns>
         </>
       )}
       <Columns>
-        <NumberField {...odometerOf(haul[0])} name="startOdometer" label="Start odometer" />
         <NumberField
-          {...odometerOf(haul[haul.length - 1])}
+          {...start}
+          name="startOdometer"
+          label="Start odometer"
+          suffix={unit}
+          hint={noReading(inner.start)}
+        />
+        <NumberField
+          {...end}
           name="endOdometer"
           label="End odometer"
+          suffix={unit}
+          hint={noReading(inner.end)}
         />
       </Columns>
     </>

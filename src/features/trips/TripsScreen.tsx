@@ -16,6 +16,7 @@ import { allTrucks } from '@/ledger/trucks';
 import type { Database } from '@/lib/database';
 import { countOf, formatDistance } from '@/rules/format';
 import type { Quarter } from '@/rules/quarters';
+import type { Trip } from '@/rules/records';
 import type { QuarterRecords } from '@/rules/report/report';
 import { tripsDistance } from '@/rules/trips';
 import { sharedUnit, truckOf } from '@/rules/trucks';
@@ -39,7 +40,10 @@ export function TripsScreen(): ReactNode {
   const { quarter, truckId } = useFilters();
   const query = useQuery(tripList, quarter, truckId);
   const { trips = [], trucks = [] } = query.data ?? {};
-  const unit = sharedUnit(trips, trucks);
+  const totalOf = (some: Trip[]): string => {
+    const unit = sharedUnit(some, trucks);
+    return formatDistance(tripsDistance(some, unit), unit);
+  };
   const inProgress = trips.some((trip) => trip.status === 'active') ? ', 1 in progress' : '';
 
   return (
@@ -50,7 +54,7 @@ export function TripsScreen(): ReactNode {
           <QuarterHeader
             title="Trips"
             caption={countOf(trips.length, 'trip') + inProgress}
-            summary={formatDistance(tripsDistance(trips, unit), unit)}
+            summary={totalOf(trips)}
           />
           <Band />
         </>
@@ -62,12 +66,12 @@ export function TripsScreen(): ReactNode {
             key={`${quarter} ${truckId}`}
             items={trips}
             dayOf={(trip) => trip.day}
-            totalOf={(day) => formatDistance(tripsDistance(day, unit), unit)}
+            totalOf={totalOf}
             renderItem={(trip) => <TripRow trip={trip} truck={truckOf(trip, trucks)} />}
             empty={
               <EmptyState
                 icon="navigate-outline"
-                title="No trips this quarter."
+                title={truckId ? 'No trips for this truck.' : 'No trips this quarter.'}
                 body="Start a trip from the Dashboard to count miles by GPS, or add one by hand."
               />
             }

@@ -4,14 +4,12 @@ import { standingItems } from '@/ledger/reviewItems';
 import { haulOf } from '@/ledger/trips';
 import { allTrucks, lastUsedTruckId } from '@/ledger/trucks';
 import type { Database } from '@/lib/database';
-import type { Trip, Truck } from '@/rules/records';
+import type { TripInHaul } from '@/rules/forms/tripTimes';
+import type { Truck } from '@/rules/records';
 import type { ListedItem } from '@/rules/review/items';
 
 /** All that Trip Detail shows. */
-export interface TripSheet {
-  trip: Trip;
-  /** The trip with any other parts of it. Empty until it has been saved. */
-  haul: Trip[];
+export interface TripSheet extends TripInHaul {
   items: ListedItem[];
   trucks: Truck[];
 }

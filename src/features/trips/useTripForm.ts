@@ -4,7 +4,7 @@ import { useForm, type Resolver, type UseFormReturn } from 'react-hook-form';
 
 import { today } from '@/actions/today';
 import { odometerUnitIn } from '@/rules/forms/formContext';
-import { hasFixedTimes, tripFormOf, tripSchema, type TripForm } from '@/rules/forms/tripForm';
+import { tripFormOf, tripSchema, type TripForm } from '@/rules/forms/tripForm';
 
 import type { TripSheet } from './tripSheet';
 
@@ -13,7 +13,8 @@ export function useTripForm({ trip, haul, trucks }: TripSheet): UseFormReturn<Tr
   const schema = tripSchema({
     today: today(trip.timeZone),
     trucks,
-    fixedTimes: hasFixedTimes(haul),
+    trip,
+    haul,
   });
   const form = useForm({
     defaultValues: stored,

@@ -3,14 +3,17 @@ import { instantOf } from '../days';
 import { withEditedSegments } from '../mileage/gaps';
 import type { Trip } from '../records';
 import { editSegments } from '../segments';
-import { endTrip, splitAtQuarterEnd, startingAt } from '../trips';
+import { endTrip, replacePart, splitAtQuarterEnd, startingAt } from '../trips';
+import { truckOf } from '../trucks';
+import type { FormContext } from './formContext';
 import {
-  crossesQuarterEnd,
+  tripSchema,
   typedOdometer,
   typedSegments,
   type SegmentRow,
   type TripForm,
 } from './tripForm';
+import { crossesQuarterEnd, fixedTimes, type TripInHaul } from './tripTimes';
 
 const withRows = (trip: Trip, rows: SegmentRow[], unit: DistanceUnit): Trip =>
   withEditedSegments(trip, editSegments(trip.segments, typedSegments(rows, unit), unit));
@@ -28,18 +31,18 @@ function withTimes(trip: Trip, form: TripForm): Trip {
   );
 }
 
-interface Edit {
-  unit: DistanceUnit;
-  fixedTimes: boolean;
-  /** For the second trip, if the edit takes this one over quarter-end. */
-  spareId: string;
-}
-
-/** The trip after a checked form is applied: two trips if it now runs over quarter-end. */
-export function editTrip(trip: Trip, form: TripForm, { unit, fixedTimes, spareId }: Edit): Trip[] {
+/** Checks a form and gives every part of the trip after it. One that now runs over quarter-end gains a part with `spareId`. */
+export function editTrip(
+  typed: TripForm,
+  context: FormContext & TripInHaul,
+  spareId: string,
+): Trip[] {
+  const { trip, haul, trucks } = context;
+  const form = tripSchema(context).validateSync({ ...typed, ...fixedTimes(context) });
   const { truckId, origin, destination, route, notes } = form;
+  const unit = truckOf(form, trucks).odometerUnit;
   const edited: Trip = {
-    ...(fixedTimes ? trip : withTimes(trip, form)),
+    ...(trip.mode === 'gps' ? trip : withTimes(trip, form)),
     truckId,
     startOdometer: typedOdometer(form.startOdometer, unit),
     endOdometer: typedOdometer(form.endOdometer, unit),
@@ -48,7 +51,8 @@ export function editTrip(trip: Trip, form: TripForm, { unit, fixedTimes, spareId
     route,
     notes,
   };
-  if (fixedTimes) return [withRows(edited, form.segments, unit)];
+
+  if (haul.length > 1) return replacePart(haul, withRows(edited, form.segments, unit));
   if (!crossesQuarterEnd(form)) {
     // Rows typed for the next quarter are kept, should the dates then move back inside one.
     return [withRows(edited, [...form.segments, ...form.nextQuarterSegments], unit)];

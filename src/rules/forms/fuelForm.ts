@@ -4,7 +4,7 @@ import { litersToGallons, type VolumeUnit } from '../amounts';
 import type { Day } from '../days';
 import { formatAmount, formatOdometer } from '../format';
 import { FUEL_TYPES, unitPrice } from '../fuel';
-import { isProvince, type Jurisdiction } from '../jurisdictions';
+import { isProvince, US_STATES, type Jurisdiction } from '../jurisdictions';
 import { quarterOf } from '../quarters';
 import type { FuelPurchase, FuelType } from '../records';
 import { readNumber } from '../typedNumber';
@@ -27,6 +27,12 @@ export interface FuelForm {
 /** Pumps in a province read liters, whatever the driver prefers elsewhere. */
 export const pumpUnit = (jurisdiction: Jurisdiction | null, preferred: VolumeUnit): VolumeUnit =>
   isProvince(jurisdiction) ? 'L' : preferred;
+
+/** A word of doubt, when the unit isn't what pumps read there. */
+export function unitDoubt(jurisdiction: Jurisdiction | null, unit: VolumeUnit): string | undefined {
+  if (unit === 'gal') return isProvince(jurisdiction) ? 'Pumps there read liters.' : undefined;
+  return jurisdiction && US_STATES.includes(jurisdiction) ? 'Pumps there read gallons.' : undefined;
+}
 
 export const blankFuelForm = (
   known: Pick<FuelForm, 'truckId' | 'date'> & Partial<FuelForm>,

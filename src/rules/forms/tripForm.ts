@@ -1,26 +1,24 @@
-import { array, lazy, mixed, object, string, type Lazy, type StringSchema } from 'yup';
+import { array, lazy, mixed, object, type Lazy, type StringSchema } from 'yup';
 
 import type { DistanceUnit, Tenths } from '../amounts';
-import { clockTimeAt, dayAt, isDay, type ClockTime, type Day } from '../days';
 import { formatAmount, formatOdometer, shortAmount } from '../format';
 import { JURISDICTIONS, UNKNOWN, type Jurisdiction } from '../jurisdictions';
-import { firstDayOf, quarterOf, shiftQuarter } from '../quarters';
-import type { Trip } from '../records';
-import { distanceOf, drivenSegments, type TypedSegment } from '../segments';
+import type { Segment, Trip } from '../records';
+import {
+  distanceOf,
+  drivenSegments,
+  editSegments,
+  segmentIn,
+  type TypedSegment,
+} from '../segments';
 import { readNumber } from '../typedNumber';
 import * as field from './fields';
 import { odometerUnitIn, type FormContext } from './formContext';
+import { timeFields, timesOf, type TripInHaul, type TripTimes } from './tripTimes';
 
 export interface SegmentRow {
   jurisdiction: Jurisdiction;
   distance: string;
-}
-
-interface TripTimes {
-  startDay: Day;
-  startTime: ClockTime;
-  endDay: Day;
-  endTime: ClockTime;
 }
 
 export interface TripForm
@@ -32,24 +30,19 @@ export interface TripForm
   nextQuarterSegments: SegmentRow[];
 }
 
+const rowOf = (segment: Segment, unit: DistanceUnit): SegmentRow => ({
+  jurisdiction: segment.jurisdiction,
+  distance: (segment.source === 'gps' ? formatAmount : shortAmount)(distanceOf(segment, unit), 2),
+});
+
 export function tripFormOf(trip: Trip, unit: DistanceUnit): TripForm {
-  const { truckId, startedAt, timeZone, origin, destination, route, notes } = trip;
-  const endedAt = trip.endedAt ?? startedAt;
+  const { truckId, origin, destination, route, notes } = trip;
   return {
     truckId,
-    startDay: trip.day,
-    startTime: clockTimeAt(startedAt, timeZone),
-    endDay: dayAt(endedAt, timeZone),
-    endTime: clockTimeAt(endedAt, timeZone),
+    ...timesOf(trip),
     startOdometer: formatOdometer(trip.startOdometer),
     endOdometer: formatOdometer(trip.endOdometer),
-    segments: drivenSegments(trip.segments).map((segment) => ({
-      jurisdiction: segment.jurisdiction,
-      distance: (segment.source === 'gps' ? formatAmount : shortAmount)(
-        distanceOf(segment, unit),
-        2,
-      ),
-    })),
+    segments: drivenSegments(trip.segments).map((segment) => rowOf(segment, unit)),
     nextQuarterSegments: [],
     origin,
     destination,
@@ -57,33 +50,6 @@ export function tripFormOf(trip: Trip, unit: DistanceUnit): TripForm {
     notes,
   };
 }
-
-/** For a move to a truck with the other unit: stored distances are converted, and newly typed ones left. */
-export function convertStoredRows(
-  rows: SegmentRow[],
-  trip: Trip,
-  from: DistanceUnit,
-  to: DistanceUnit,
-): SegmentRow[] {
-  const [before, after] = [from, to].map((unit) => tripFormOf(trip, unit).segments);
-  return rows.map(
-    (row) =>
-      after[
-        before.findIndex(
-          (stored) => stored.jurisdiction === row.jurisdiction && stored.distance === row.distance,
-        )
-      ] ?? row,
-  );
-}
-
-/** GPS recorded these times, or they meet another part of the trip at midnight. */
-export const hasFixedTimes = (haul: Trip[]): boolean => haul.length > 1 || haul[0]?.mode === 'gps';
-
-const endsAfterQuarters = ({ startDay, endDay, endTime }: TripTimes, count: number): boolean =>
-  isDay(startDay) &&
-  `${endDay} ${endTime}` > `${firstDayOf(shiftQuarter(quarterOf(startDay), count))} 00:00`;
-
-export const crossesQuarterEnd = (times: TripTimes): boolean => endsAfterQuarters(times, 1);
 
 export const typedOdometer = (typed: string, unit: DistanceUnit): Tenths | null =>
   readNumber(typed, field.odometerLimits(unit)).amount;
@@ -94,6 +60,21 @@ export const typedSegments = (rows: SegmentRow[], unit: DistanceUnit): TypedSegm
     jurisdiction,
     distance: readNumber(distance, field.distanceLimits(unit)).amount ?? 0,
   }));
+
+/** The same distances in another unit. One that is still as stored converts back to the digit. */
+export const convertRows = (
+  rows: SegmentRow[],
+  stored: Segment[],
+  from: DistanceUnit,
+  to: DistanceUnit,
+): SegmentRow[] =>
+  rows.map((row) => {
+    const segment = segmentIn(
+      editSegments(stored, typedSegments([row], from), from),
+      row.jurisdiction,
+    );
+    return segment.miles > 0 ? rowOf(segment, to) : row;
+  });
 
 /** An optional odometer reading, no lower than `start`. */
 export const odometerSchema = (
@@ -108,32 +89,9 @@ export const odometerSchema = (
       (typed) => (typedOdometer(typed, unit) ?? Infinity) >= (start ?? 0),
     );
 
-function timeFields(form: TripTimes, today: Day): Record<keyof TripTimes, StringSchema<string>> {
-  const time = field.clockTime();
-  const backwards = "Can't be before the start.";
-  return {
-    startDay: field.pastDay(today),
-    startTime: time,
-    endDay: field
-      .pastDay(today)
-      .test('order', backwards, (endDay) => endDay >= form.startDay)
-      .test(
-        'length',
-        'A trip can run over only one quarter-end.',
-        () => !endsAfterQuarters(form, 2),
-      ),
-    endTime: time.test(
-      'order',
-      backwards,
-      (endTime) => form.endDay !== form.startDay || endTime >= form.startTime,
-    ),
-  };
-}
-
-export const tripSchema = (context: FormContext & { fixedTimes: boolean }): Lazy<TripForm> =>
+export const tripSchema = (context: FormContext & TripInHaul): Lazy<TripForm> =>
   lazy((form: TripForm) => {
     const unit = odometerUnitIn(context, form.truckId);
-    const unchecked = string().defined();
     const rows = array(
       object({
         jurisdiction: mixed<Jurisdiction>()
@@ -147,9 +105,7 @@ export const tripSchema = (context: FormContext & { fixedTimes: boolean }): Lazy
     ).required();
     return object({
       truckId: field.truckId(),
-      ...(context.fixedTimes
-        ? { startDay: unchecked, startTime: unchecked, endDay: unchecked, endTime: unchecked }
-        : timeFields(form, context.today)),
+      ...timeFields(form, context),
       startOdometer: odometerSchema(unit),
       endOdometer: odometerSchema(unit, typedOdometer(form.startOdometer, unit)),
       segments: rows,

@@ -77,13 +77,17 @@ export function sharesOf({ from, to, miles }: Gap): Share[] {
 }
 
 /** Spreads a gap's miles along its straight line. A jump's were never counted, so they are added. */
-export function shareGap(segments: Segment[], gap: Gap): Segment[] {
-  if (!gap.to) return segments;
+export function shareGap(trip: Trip, gap: Gap): Trip {
+  if (!gap.to) return trip;
   const end = gap.to.jurisdiction;
-  return sharesOf(gap).reduce(
+  const segments = sharesOf(gap).reduce(
     (shared, { jurisdiction, miles }) => moveMiles(shared, end, jurisdiction, miles),
-    gap.kind === 'jump' ? addMiles(segments, end, gap.miles) : segments,
+    gap.kind === 'jump' ? addMiles(trip.segments, end, gap.miles) : trip.segments,
   );
+  const gaps = trip.gaps.map((each) =>
+    each.toAt === gap.toAt ? { ...each, settled: true } : each,
+  );
+  return { ...trip, segments, gaps };
 }
 
 /** Editing the miles of a jurisdiction that a gap touches settles the gap. */

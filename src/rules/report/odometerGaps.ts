@@ -1,21 +1,26 @@
 import { milesIn, type Hundredths, type Tenths } from '../amounts';
-import type { Day } from '../days';
 import { groupBy } from '../lists';
 import type { Trip, Truck } from '../records';
 import { totalDistance } from '../segments';
-import { checkOdometer } from '../trips';
 
-/** Distance that the odometer shows between two trips and no trip accounts for. */
+interface Reading {
+  trip: Trip;
+  odometer: Tenths;
+}
+
+/** Distance that the odometer shows between two trips and no trip accounts for. All in the truck's unit. */
 export interface OdometerGap {
   truck: Truck;
-  /** Negative when the trips overlap. In the truck's unit. */
+  from: Reading;
+  to: Reading;
+  /** What trips with no readings of their own recorded between the two. */
+  recorded: Hundredths;
+  /** Negative when the trips overlap. */
   distance: Hundredths;
-  startOdometer: Tenths;
-  endOdometer: Tenths;
-  /** The day of the trip before the gap. */
-  fromDay: Day;
-  nextTrip: Trip;
 }
+
+// GPS and an odometer never agree exactly, so trips with no readings widen the allowance.
+const SLACK_ON_RECORDED = 0.02;
 
 // Manual trips are often typed in at night, so within a day the odometer knows the order best.
 function inDrivingOrder(trips: Trip[]): Trip[] {
@@ -27,36 +32,23 @@ function inDrivingOrder(trips: Trip[]): Trip[] {
   );
 }
 
-/** Compares each start reading with the last end reading, less any trips between that have none. */
+/** Compares each start reading with the reading before it. */
 export function odometerGaps(truck: Truck, trips: Trip[]): OdometerGap[] {
   const oneMile = milesIn(truck.odometerUnit, 100);
   const gaps: OdometerGap[] = [];
-  let last: { trip: Trip; reading: Tenths } | null = null;
-  let recordedSince = 0;
+  let from: Reading | null = null;
+  let recorded = 0;
 
   for (const trip of inDrivingOrder(trips)) {
-    const { startOdometer, endOdometer } = trip;
-    if (startOdometer !== null) {
-      const check = last && checkOdometer(last.reading, startOdometer, recordedSince);
-      if (last && check && !check.agrees && Math.abs(check.odometer - recordedSince) > oneMile) {
-        gaps.push({
-          truck,
-          distance: check.odometer - recordedSince,
-          startOdometer: last.reading + Math.round(recordedSince / 10),
-          endOdometer: startOdometer,
-          fromDay: last.trip.day,
-          nextTrip: trip,
-        });
-      }
-      last = { trip, reading: startOdometer };
-      recordedSince = 0;
+    if (trip.startOdometer !== null) {
+      const to = { trip, odometer: trip.startOdometer };
+      const distance: number = from ? (to.odometer - from.odometer) * 10 - recorded : 0;
+      if (from && Math.abs(distance) > oneMile + recorded * SLACK_ON_RECORDED)
+        gaps.push({ truck, from, to, recorded, distance });
+      [from, recorded] = [to, 0];
     }
-    recordedSince += totalDistance(trip.segments, truck.odometerUnit);
-    if (last) last = { trip, reading: last.reading };
-    if (endOdometer !== null) {
-      last = { trip, reading: endOdometer };
-      recordedSince = 0;
-    }
+    recorded += totalDistance(trip.segments, truck.odometerUnit);
+    if (trip.endOdometer !== null) [from, recorded] = [{ trip, odometer: trip.endOdometer }, 0];
   }
   return gaps;
 }

@@ -16,8 +16,8 @@ export interface QuarterRecords {
   trips: Trip[];
   purchases: FuelPurchase[];
   items: ListedItem[];
-  /** Each truck's last day of trips before the quarter, to check odometers across its start. */
-  earlierTrips: Trip[];
+  /** Trips on either side of the quarter, to check odometers across its ends. */
+  neighboringTrips: Trip[];
 }
 
 /** What the preview and every export are made from. Its records are those of one fuel type. */
@@ -63,14 +63,6 @@ export function buildReport(all: QuarterRecords, wanted?: TruckFuel): Report {
   const totals = totalsOf(rows);
   const mpg = economy(totals.miles, totals.gallons);
   const kmPerLiter = economy(totals.km, totals.liters);
-  return {
-    ...records,
-    fuelType,
-    fuelTypes,
-    rows,
-    totals,
-    mpg,
-    kmPerLiter,
-    notices: noticesOf(records, mpg),
-  };
+  const figures = { ...records, fuelType, fuelTypes, rows, totals, mpg, kmPerLiter };
+  return { ...figures, notices: noticesOf(figures) };
 }

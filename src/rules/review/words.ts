@@ -2,6 +2,7 @@ import { formatDay } from '../days';
 import { countOf, formatDistance, formatVolume, shortAmount } from '../format';
 import { formatCost, purchaseName } from '../fuel';
 import { jurisdictionName } from '../jurisdictions';
+import { unitName } from '../trucks';
 import type { GapFigures, Reason } from './findings';
 import { gapPlace, gapTitle } from './gapWords';
 import type { ListedItem } from './items';
@@ -57,12 +58,12 @@ export function describeItem({ finding, unitNumber }: ListedItem): string {
     case 'missing_receipt':
       return `${formatVolume(finding.quantity, finding.unit)}, ${formatCost(finding)}, ${jurisdictionName(finding.jurisdiction)}.`;
     case 'fuel_no_trip':
-      return `Unit ${unitNumber} has no ${jurisdictionName(finding.jurisdiction)} miles this quarter.`;
+      return `${unitName({ unitNumber })} has no ${jurisdictionName(finding.jurisdiction)} miles this quarter.`;
   }
 }
 
 /** `Trip · Dec 14 · Unit 112` or `Ardmore Fuel Plaza · Dec 17`. */
 export const recordTitle = (item: ListedItem): string =>
   item.recordType === 'trip'
-    ? `Trip · ${formatDay(item.day)} · Unit ${item.unitNumber}`
+    ? `Trip · ${formatDay(item.day)} · ${unitName(item)}`
     : `${purchaseName(item)} · ${formatDay(item.day)}`;

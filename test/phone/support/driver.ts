@@ -50,7 +50,7 @@ export async function openWithTruck() {
 
 export async function startTrip() {
   await openWithTruck();
-  await tap('Start Trip', 'Skip');
+  await tap('Start Trip', 'Skip odometer');
 }
 
 const DEGREES_A_MILE = 0.017718;
