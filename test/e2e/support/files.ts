@@ -1,4 +1,4 @@
-import { execFileSync } from 'node:child_process';
+import { extractText } from 'unpdf';
 
 /** A real JPEG, drawn by the browser. */
 export async function photoOf(page, width, height) {
@@ -73,7 +73,7 @@ export async function printReport(driver, path) {
   const html = await printed;
   const paper = await page.context().newPage();
   await paper.setContent(html);
-  await paper.pdf({ path, preferCSSPageSize: true });
+  const pdf = await paper.pdf({ path, preferCSSPageSize: true });
   await paper.close();
-  return execFileSync('pdftotext', ['-layout', path, '-']).toString().split('\f').slice(0, -1);
+  return (await extractText(new Uint8Array(pdf))).text;
 }
