@@ -21,6 +21,12 @@ export function driveTimes(fixes: Fix[]): { startedAt: Instant; endedAt: Instant
   return { startedAt: times[0], endedAt: latest(times) };
 }
 
+/** A row dated in the future is no sign of the time, so the clock never passes the next batch. */
+function clockAfter(clock: Instant, batch: Fix[], next: Fix[]): Instant {
+  const [reached, limit] = [batch, next].map((fixes) => latest([clock, ...usableTimes(fixes)]));
+  return limit > clock ? Math.min(reached, limit) : reached;
+}
+
 interface Options {
   odometers?: [start: string, end: string];
   batchSize?: number;
@@ -41,7 +47,9 @@ export async function recordDrive(
     await openTrip(truckId, odometers[0]);
     for (let sent = 0; sent < fixes.length && (await keepGoing?.()) !== false; sent += batchSize) {
       const batch = fixes.slice(sent, sent + batchSize);
-      setClock((clock = latest([clock, ...usableTimes(batch)])));
+      setClock(
+        (clock = clockAfter(clock, batch, fixes.slice(sent + batchSize, sent + 2 * batchSize))),
+      );
       await takeFixes(batch);
     }
     return await closeTrip(odometers[1]);

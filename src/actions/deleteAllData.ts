@@ -11,8 +11,6 @@ import { forgetUnsavedFixes } from './tracking/unsavedFixes';
 export async function deleteAllData(): Promise<void> {
   await commit('free', eraseRecords);
   forgetUnsavedFixes();
-  await followGps();
-  await scheduleReminders();
-  await removeAllFiles();
-  await queued(scrubFile);
+  // Started together, so that one that fails doesn't leave the others undone.
+  await Promise.all([removeAllFiles(), followGps(), scheduleReminders(), queued(scrubFile)]);
 }

@@ -47,16 +47,16 @@ async function commitWithReceipt(
   write: (change: Change, receipt: Receipt | null, stored: FuelPurchase | null) => Promise<void>,
 ): Promise<void> {
   const added = edit && edit !== 'unchanged' ? await keep(edit) : null;
-  let leftover = added;
   try {
-    leftover = await commit('pro', async (change) => {
+    const old = await commit('pro', async (change) => {
       const stored = await purchaseById(change.db, id);
-      const old = stored?.receipt ?? null;
-      await write(change, edit === 'unchanged' ? old : added, stored);
-      return edit === 'unchanged' ? null : old;
+      await write(change, edit === 'unchanged' ? (stored?.receipt ?? null) : added, stored);
+      return stored?.receipt;
     });
-  } finally {
-    if (leftover) await quietly(removeFile(leftover.fileUri));
+    if (old && edit !== 'unchanged') await quietly(removeFile(old.fileUri));
+  } catch (error) {
+    if (added) await quietly(removeFile(added.fileUri));
+    throw error;
   }
 }
 

@@ -58,3 +58,10 @@ test("deleting a jurisdiction's only trip flags its fuel", async () => {
   await app.deleteTrip('a');
   expect(await openReasons('fuel')).toEqual(['fuel_no_trip', 'missing_receipt']);
 });
+
+test('a dismissed receipt stays dismissed while receipts are made optional and required again', async () => {
+  await saveFuel('fuel');
+  await app.dismissItem('fuel-missing_receipt', 'Printer was out');
+  for (const receiptRequired of [false, true]) await app.changeSettings({ receiptRequired });
+  expect(await itemsOf('fuel')).toMatchObject([{ state: 'dismissed' }]);
+});

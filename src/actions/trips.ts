@@ -7,11 +7,10 @@ import { now, timeZone } from '@/lib/clock';
 import type { Instant } from '@/rules/days';
 import { editTrip } from '@/rules/forms/editTrip';
 import type { TripForm } from '@/rules/forms/tripForm';
-import { UNKNOWN, type Jurisdiction } from '@/rules/jurisdictions';
-import { shareGap, withEditedSegments } from '@/rules/mileage/gaps';
+import type { Jurisdiction } from '@/rules/jurisdictions';
+import { assignUnknown, shareGap } from '@/rules/mileage/gaps';
 import type { Trip } from '@/rules/records';
 import { Refusal } from '@/rules/refusal';
-import { moveMiles } from '@/rules/segments';
 import { endTrip, newTrip } from '@/rules/trips';
 
 import { today } from './today';
@@ -65,9 +64,5 @@ export const shareGapMiles = (tripId: string, toAt: Instant, typed?: TripForm): 
 export const assignUnknownMiles = (tripId: string, to: Jurisdiction): Promise<void> =>
   commit('pro', async (change) => {
     const trip = await stoppedTrip(change, tripId);
-    if (!trip) return;
-    await putTrip(
-      change,
-      withEditedSegments(trip, moveMiles(trip.segments, UNKNOWN, to, Infinity)),
-    );
+    if (trip) await putTrip(change, assignUnknown(trip, to));
   });

@@ -1,7 +1,7 @@
 // The last step of a commit: brings review items into line with the records that it touched.
 import type { Database } from '@/lib/database';
 import { groupBy } from '@/rules/lists';
-import { fuelFindings, tripFindings, type Finding } from '@/rules/review/findings';
+import { fuelFindings, tripFindings, type Finding, type Reason } from '@/rules/review/findings';
 import { isOpen, reconcile, type ReviewItem } from '@/rules/review/items';
 import { truckOf } from '@/rules/trucks';
 
@@ -30,6 +30,7 @@ async function review<Reviewed extends TruckQuarter & { id: string }>(
   recordType: ReviewItem['recordType'],
   records: Reviewed[],
   findingsOf: (record: Reviewed) => Finding[],
+  waived?: Reason,
 ): Promise<Reviewed[]> {
   const ids = records.map((record) => record.id);
   const stored = groupBy(await itemsOfRecords(db, ids), (item) => item.recordId);
@@ -37,7 +38,12 @@ async function review<Reviewed extends TruckQuarter & { id: string }>(
   const open: Reviewed[] = [];
   for (const record of records) {
     const before = stored.get(record.id) ?? [];
-    const after = reconcile({ recordType, recordId: record.id }, before, findingsOf(record));
+    const after = reconcile(
+      { recordType, recordId: record.id },
+      before,
+      findingsOf(record),
+      waived,
+    );
     for (const item of after) if (!before.includes(item)) changed.push(rowOf(item, record));
     if (after.some(isOpen)) open.push(record);
   }
@@ -65,7 +71,6 @@ export async function recheckFuel(db: Database, scope: TruckQuarter): Promise<vo
   if (purchases.length === 0) return;
   const driven = await jurisdictionsDriven(db, scope);
   const { receiptRequired } = await storedSettings(db);
-  await review(db, 'fuel', purchases, (purchase) =>
-    fuelFindings(purchase, driven, receiptRequired),
-  );
+  const waived = receiptRequired ? undefined : 'missing_receipt';
+  await review(db, 'fuel', purchases, (purchase) => fuelFindings(purchase, driven), waived);
 }

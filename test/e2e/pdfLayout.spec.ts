@@ -37,7 +37,7 @@ function crowdedReport(name) {
       reconcile(
         { recordType: 'fuel', recordId: purchase.id },
         [],
-        fuelFindings(purchase, new Set(), true),
+        fuelFindings(purchase, new Set()),
       ),
     )
     .map((item) => ({ ...item, day, unitNumber, vendor: name }));

@@ -29,7 +29,7 @@ async function allRecords() {
 }
 
 /** What is wrong with the records, and the figures behind it, worked out apart from the app's rules. */
-function faultsFromScratch({ trips, purchases }, receiptRequired) {
+function faultsFromScratch({ trips, purchases }) {
   const faults = new Map();
   for (const trip of trips) {
     const haul = trips.filter((part) => part.haulId === trip.haulId);
@@ -59,8 +59,7 @@ function faultsFromScratch({ trips, purchases }, receiptRequired) {
     unit,
     gallons,
   } of purchases) {
-    if (receiptRequired && !receipt)
-      faults.set(`${id}-missing_receipt`, [jurisdiction, quantity, unit]);
+    if (!receipt) faults.set(`${id}-missing_receipt`, [jurisdiction, quantity, unit]);
     const driven = trips
       .filter((trip) => trip.truckId === truckId && trip.quarter === quarter)
       .some((trip) =>
@@ -217,10 +216,9 @@ test('after any edit, the items equal those worked out from scratch, and every e
       for (const [index, each] of edits.entries()) {
         const itemId = await apply(each, await allRecords(), `record${index}`);
         const records = await allRecords();
-        const faults = faultsFromScratch(
-          records,
-          (await app.queued(app.storedSettings)).receiptRequired,
-        );
+        const faults = faultsFromScratch(records);
+        const { receiptRequired } = await app.queued(app.storedSettings);
+        const counts = (id) => receiptRequired || !id.endsWith('missing_receipt');
 
         if (each.kind === 'dismiss' && itemId) dismissed.set(itemId, String(faults.get(itemId)));
         if (each.kind === 'reopen') dismissed.delete(itemId);
@@ -232,7 +230,7 @@ test('after any edit, the items equal those worked out from scratch, and every e
             .filter((item) => item.state === state)
             .map((item) => item.id)
             .sort();
-        const open = [...faults.keys()].filter((id) => !dismissed.has(id)).sort();
+        const open = [...faults.keys()].filter((id) => counts(id) && !dismissed.has(id)).sort();
         expect([inState('open'), inState('dismissed')]).toEqual([
           open,
           [...dismissed.keys()].sort(),

@@ -73,6 +73,7 @@ test('a trip left running for months splits at each quarter-end when it is stopp
     ['2026-Q4', 0],
     ['2027-Q1', 0],
   ]);
+  expect(await openReasons(haul[0].id)).toEqual(['gps_gap']);
   expect(await openReasons(haul[2].id)).toEqual(['gps_gap', 'zero_miles']);
 });
 
@@ -82,4 +83,11 @@ test('a hop over midnight belongs where its end falls', async () => {
   const haul = await haulOf(await app.stopTrip(''));
   expect(haul.map(milesOf)).toEqual([{ OK: 20 }, { OK: 30 }]);
   expect(haul.map((part) => part.gaps.length)).toEqual([0, 1]);
+});
+
+test('a long silence over midnight is flagged in both quarters', async () => {
+  const fixes = await startAt('2026-12-31T23:30:00-06:00');
+  await deliver([...fixes.slice(0, 100), ...fixes.slice(480)]);
+  const haul = await haulOf(await app.stopTrip(''));
+  expect(haul.map((part) => part.gaps.map((gap) => gap.kind))).toEqual([['stop'], ['silence']]);
 });

@@ -4,10 +4,11 @@ import { newId } from '@/ledger/sql';
 import { addPoints } from '@/ledger/trackPoints';
 import { putGaps, putSegments, putTrip } from '@/ledger/trips';
 import type { Instant } from '@/rules/days';
+import { gapUntil } from '@/rules/mileage/gaps';
 import type { Step } from '@/rules/mileage/step';
 import type { Hop } from '@/rules/mileage/tally';
 import { nextQuarterStart } from '@/rules/quarters';
-import type { Trip } from '@/rules/records';
+import type { Gap, Trip } from '@/rules/records';
 import { addMeasuredMiles, drivenSegments, totalDistance } from '@/rules/segments';
 import { splitAtQuarterEnd } from '@/rules/trips';
 
@@ -40,32 +41,38 @@ async function recordHops(change: Change, live: LiveTrip, hops: Hop[]): Promise<
   return markNearBorder(change, { ...live, trip }, hops);
 }
 
-async function split(change: Change, live: LiveTrip): Promise<LiveTrip> {
+async function split(change: Change, live: LiveTrip, laterGaps: Gap[]): Promise<LiveTrip> {
   const [ended, trip] = splitAtQuarterEnd(live.trip, newId());
+  const gaps = [...ended.gaps, ...laterGaps.flatMap((gap) => gapUntil(gap, live.splitsAt) ?? [])];
   await clearLiveTrip(change);
-  await putTrip(change, ended);
+  await putTrip(change, { ...ended, gaps });
   await putTrip(change, trip);
   const splitsAt = nextQuarterStart(trip.startedAt, trip.timeZone);
   return { ...live, trip, earlierParts: [...live.earlierParts, ended], splitsAt };
 }
 
+interface Progress extends Step {
+  /** The time that the trip has reached. */
+  until: Instant;
+  /** At Stop, the gap after the last hop. */
+  lastGap?: Gap | null;
+}
+
 /**
  * Stores a step's points, miles and gaps, each in the quarter where its time falls, and splits the
- * trip at every quarter-end up to `until`. The caller stores or clears the live trip it returns.
+ * trip at every quarter-end that it has passed. The caller stores or clears the live trip it returns.
  */
 export async function recordStep(
   change: Change,
   live: LiveTrip,
-  { tracking, hops }: Step,
-  until: Instant,
+  progress: Progress,
 ): Promise<LiveTrip> {
-  const { splitsAt } = live;
-  const recorded = await recordHops(
-    change,
-    { ...live, tracking },
-    hops.filter((hop) => hop.point.at < splitsAt),
-  );
-  if (until < splitsAt) return recorded;
-  const later = hops.filter((hop) => hop.point.at >= splitsAt);
-  return recordStep(change, await split(change, recorded), { tracking, hops: later }, until);
+  const { tracking, hops, until, lastGap } = progress;
+  const isEarlier = (hop: Hop): boolean => hop.point.at < live.splitsAt;
+  const recorded = await recordHops(change, { ...live, tracking }, hops.filter(isEarlier));
+  if (until < live.splitsAt) return recorded;
+
+  const later = hops.filter((hop) => !isEarlier(hop));
+  const laterGaps = [...later.map((hop) => hop.gap), lastGap].flatMap((gap) => gap ?? []);
+  return recordStep(change, await split(change, recorded, laterGaps), { ...progress, hops: later });
 }

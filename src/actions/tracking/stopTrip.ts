@@ -7,8 +7,7 @@ import type { Database } from '@/lib/database';
 import type { Tenths } from '@/rules/amounts';
 import { odometerSchema, typedOdometer } from '@/rules/forms/tripForm';
 import type { Fix } from '@/rules/mileage/fixes';
-import { gapAtEnd } from '@/rules/mileage/gaps';
-import { lastStep } from '@/rules/mileage/step';
+import { gapAtStop, lastStep } from '@/rules/mileage/step';
 import { endTrip } from '@/rules/trips';
 import { truckOf } from '@/rules/trucks';
 
@@ -37,11 +36,11 @@ export async function closeTrip(odometer: string, lastFixes: Fix[] = []): Promis
     if (!live) return null;
 
     const step = lastStep(live.tracking);
-    const last = step.tracking.tally?.last ?? { at: live.tracking.startedAt };
+    const { tally, startedAt } = step.tracking;
     // The phone's clock may run behind the satellites'.
-    const endedAt = Math.max(now(), last.at);
-    const { trip } = await recordStep(change, live, step, endedAt);
-    const gap = gapAtEnd('stop', last, { at: endedAt });
+    const endedAt = Math.max(now(), tally?.last.at ?? startedAt);
+    const gap = gapAtStop(step.tracking, endedAt);
+    const { trip } = await recordStep(change, live, { ...step, until: endedAt, lastGap: gap });
 
     await clearLiveTrip(change);
     await putTrip(

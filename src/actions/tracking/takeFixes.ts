@@ -30,7 +30,10 @@ export async function countFixes(change: Change, fixes: Fix[]): Promise<LiveTrip
   if (newest) trackingStatus.setState({ lastFix: newest });
 
   const step = stepBatch(before.tracking, fixes, clock);
-  const live = await recordStep(change, before, step, step.tracking.tally?.last.at ?? 0);
+  const live = await recordStep(change, before, {
+    ...step,
+    until: step.tracking.tally?.last.at ?? 0,
+  });
   await putLiveTrip(change, live);
   return live;
 }

@@ -149,6 +149,18 @@ test('over ten minutes from the last fix to Stop is a gap', async () => {
   ]);
 });
 
+test.each([
+  ['follow it', -60],
+  ['keep true time', 0],
+])('miles after the clock is set back are flagged, when fixes %s', async (_, shift) => {
+  await deliver(fixes.slice(0, 1000));
+  for (const fix of fixes.slice(1000, 1100)) {
+    setTime(fix.at - 60 * MINUTE);
+    await gps.deliver([{ ...fix, at: fix.at + shift * MINUTE }]);
+  }
+  expect((await tripOf(await app.stopTrip(''))).gaps).toMatchObject([{ kind: 'jump', miles: 861 }]);
+});
+
 test('a fix tells only the readers of the live trip, until the whole miles change', async () => {
   await deliver(fixes.slice(0, 3));
   const heard = [];

@@ -38,8 +38,7 @@ const isOnEarth = ({ lat, lon }: Position): boolean =>
 export const isPlausible = (fix: Fix, startedAt: Instant, now: Instant): boolean =>
   isOnEarth(fix) && fix.at >= startedAt && fix.at <= now + CLOCK_ALLOWANCE;
 
-export const isUsable = (fix: Fix, startedAt: Instant, now: Instant): fix is UsableFix =>
-  isPlausible(fix, startedAt, now) && isAccurate(fix);
+export const isUsable = (fix: Fix): fix is UsableFix => isOnEarth(fix) && isAccurate(fix);
 
 /** Whether a truck could get from one to the other. The hair's width lets exactly 90 mph pass. */
 export const agree = (from: Sighting, to: Sighting): boolean =>

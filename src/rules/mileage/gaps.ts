@@ -31,6 +31,10 @@ const gapOf = (kind: Gap['kind'], from: End, to: End, miles = 0): Gap => ({
 export const gapAtEnd = (kind: 'start' | 'stop', from: End, to: End): Gap | null =>
   to.at - from.at > LONGEST_SILENCE ? gapOf(kind, from, to) : null;
 
+/** The part of a gap that falls before a quarter's last midnight, so that that quarter is flagged too. */
+export const gapUntil = ({ from, fromAt }: Gap, midnight: Instant): Gap | null =>
+  gapAtEnd('stop', { ...from, at: fromAt }, { at: midnight });
+
 export function gapInJump(from: TrackPoint, to: TrackPoint): Gap | null {
   const miles = milesBetween(from, to);
   return miles > MOVING_MILES ? gapOf('jump', from, to, miles) : null;
@@ -89,6 +93,17 @@ export function shareGap(trip: Trip, gap: Gap): Trip {
   );
   return { ...trip, segments, gaps };
 }
+
+/** Gives a trip's unknown miles to a jurisdiction. That settles only the gaps whose miles they were. */
+export const assignUnknown = (trip: Trip, to: Jurisdiction): Trip => ({
+  ...trip,
+  segments: moveMiles(trip.segments, UNKNOWN, to, Infinity),
+  gaps: trip.gaps.map((gap) =>
+    gap.kind !== 'jump' && gap.from && gap.to?.jurisdiction === UNKNOWN
+      ? { ...gap, settled: true }
+      : gap,
+  ),
+});
 
 /** Editing the miles of a jurisdiction that a gap touches settles the gap. */
 export function withEditedSegments(trip: Trip, segments: Segment[]): Trip {

@@ -135,6 +135,31 @@ describe('bad points', () => {
     expect(gaps).toEqual([]);
   });
 
+  test('a bad second fix does not cost the first hops', () => {
+    expect(drive([fix(0, 0), fix(300, 100), fix(600, 10), fix(900, 15)]).miles).toBeCloseTo(15, 6);
+  });
+
+  test('a spike does not replace a good fix that ended a silence', () => {
+    const { miles, gaps } = drive([
+      ...cruise(0, 0, 11),
+      fix(3600, 1.1),
+      fix(3603, 40),
+      fix(3604, 40),
+      ...cruise(3606, 1.2, 9),
+    ]);
+    expect(miles).toBeCloseTo(2, 6);
+    expect(gaps).toEqual([]);
+  });
+
+  test('fixes still refused for speed at Stop are flagged, unless they are one spike', () => {
+    const tooFast = Array.from({ length: 90 }, (_, index) =>
+      fix(66 + index * 6, 1.16 + index * 0.16),
+    );
+    expect(drive([...cruise(0, 0, 11), ...tooFast]).gaps).toEqual(['jump']);
+    expect(drive([...cruise(0, 0, 11), ...cruise(66, 30, 5)]).gaps).toEqual(['jump']);
+    expect(drive([...cruise(0, 0, 11), fix(66, 30)]).gaps).toEqual([]);
+  });
+
   test('spikes cost nothing wherever they fall', () => {
     const spike = fc.record({
       after: fc.integer({ min: 1, max: 99 }),
@@ -164,7 +189,10 @@ describe('bad points', () => {
     const { miles, gaps } = drive([...cruise(0, 0, 11), ...cruise(66, 20, 11)]);
     expect(miles).toBeCloseTo(2, 6);
     expect(gaps).toEqual(['jump']);
-    expect(drive([...cruise(0, 0, 11), ...cruise(66, 20, 10)]).miles).toBeCloseTo(1, 6);
+    expect(drive([...cruise(0, 0, 11), ...cruise(66, 20, 10), fix(126, 2.1)])).toMatchObject({
+      miles: expect.closeTo(2.1, 6),
+      gaps: [],
+    });
   });
 
   test('a jump of half a mile or less raises nothing', () => {

@@ -1,9 +1,18 @@
 // Decides which fixes to believe. tally.ts turns those into miles.
 import { MINUTE, SECOND, type Instant } from '../days';
+import type { Gap } from '../records';
 import { metersBetween } from './distance';
-import { agree, DRIFT_M, inTimeOrder, isUsable, type Fix, type UsableFix } from './fixes';
-import { isMovingSilence } from './gaps';
-import { countFrom, countTo, type Hop, type Tally } from './tally';
+import {
+  agree,
+  DRIFT_M,
+  inTimeOrder,
+  isPlausible,
+  isUsable,
+  type Fix,
+  type UsableFix,
+} from './fixes';
+import { gapAtEnd, gapInJump, isMovingSilence } from './gaps';
+import { countFrom, countTo, pointOf, type Hop, type Tally } from './tally';
 
 const RIVALS_WIN_AFTER = 60 * SECOND;
 const SIGNAL_LOST_AFTER = 2 * MINUTE;
@@ -18,6 +27,8 @@ export interface Tracking {
   held: UsableFix | null;
   /** Fixes refused for speed that agree with each other: the old point may be the bad one. */
   rivals: UsableFix[];
+  /** The newest fix, when it was dropped only for its time: the phone's clock has jumped. */
+  mistimed?: UsableFix;
 }
 
 export interface Step {
@@ -34,21 +45,22 @@ export const startTracking = (startedAt: Instant): Tracking => ({
 
 const wait = (tracking: Tracking): Step => ({ tracking, hops: [] });
 
-function believe(
-  { startedAt, tally }: Tracking,
-  fixes: UsableFix[],
-  { jumped = false } = {},
-): Step {
-  const hops: Hop[] = [];
-  for (const fix of fixes) {
-    const counted =
-      tally && !(jumped && fix === fixes[0])
-        ? countTo(tally, fix)
-        : countFrom(tally, fix, startedAt);
-    tally = counted.tally;
-    if (counted.hop) hops.push(counted.hop);
-  }
-  return { tracking: { startedAt, tally, held: null, rivals: [] }, hops };
+function andThen(first: Step, next: (tracking: Tracking) => Step): Step {
+  const second = next(first.tracking);
+  return { tracking: second.tracking, hops: [...first.hops, ...second.hops] };
+}
+
+function believe({ startedAt, tally }: Tracking, fix: UsableFix, { jumped = false } = {}): Step {
+  const counted = tally && !jumped ? countTo(tally, fix) : countFrom(tally, fix, startedAt);
+  return {
+    tracking: { startedAt, tally: counted.tally, held: null, rivals: [] },
+    hops: counted.hop ? [counted.hop] : [],
+  };
+}
+
+function believeRivals(tracking: Tracking, [first, ...rest]: UsableFix[]): Step {
+  const jump = believe(tracking, first, { jumped: true });
+  return rest.reduce((soFar, fix) => andThen(soFar, (next) => believe(next, fix)), jump);
 }
 
 function refuseForSpeed(tracking: Tracking, fix: UsableFix): Step {
@@ -56,7 +68,7 @@ function refuseForSpeed(tracking: Tracking, fix: UsableFix): Step {
   if (newest && fix.at <= newest.at) return wait(tracking);
   const rivals = newest && agree(newest, fix) ? [...tracking.rivals, fix] : [fix];
   return fix.at - rivals[0].at >= RIVALS_WIN_AFTER
-    ? believe(tracking, rivals, { jumped: true })
+    ? believeRivals(tracking, rivals)
     : wait({ ...tracking, rivals });
 }
 
@@ -70,33 +82,41 @@ function weigh(tracking: Tracking, fix: UsableFix, now: Instant): Step {
   const { tally } = tracking;
   if (tally && !agree(tally.last, fix)) return refuseForSpeed(tracking, fix);
   const doubtful = !tally || isBackFromSilence(tally, fix) || isAheadOfClock(fix, now);
-  return doubtful ? wait({ ...tracking, held: fix }) : believe(tracking, [fix]);
+  return doubtful ? wait({ ...tracking, held: fix }) : believe(tracking, fix);
 }
 
 function weighAgainstHeld(tracking: Tracking, held: UsableFix, fix: UsableFix, now: Instant): Step {
-  const { tally } = tracking;
-  const dropped = { ...tracking, held: null };
+  const { tally, rivals } = tracking;
+  const after = (earlier: UsableFix): Step =>
+    andThen(believe(tracking, earlier), (next) => weigh(next, fix, now));
+
   // A fix dated in the future must not block the true ones that come after it.
   if (fix.at <= held.at)
-    return isAheadOfClock(held, now) ? weigh(dropped, fix, now) : wait(tracking);
+    return isAheadOfClock(held, now)
+      ? weigh({ ...tracking, held: null }, fix, now)
+      : wait(tracking);
+  if (agree(held, fix)) return after(held);
 
-  if (!agree(held, fix) && (!tally || agree(tally.last, fix))) {
-    const owing = tally && {
-      ...tally,
-      owesGap: tally.owesGap || isMovingSilence(tally.last, held),
-    };
-    return weigh({ ...dropped, tally: owing }, fix, now);
-  }
+  // A replaced first fix stays a rival, in case the second was the bad one.
+  if (!tally)
+    return rivals[0] && agree(rivals[0], fix)
+      ? after(rivals[0])
+      : wait({ ...tracking, held: fix, rivals: [held] });
 
-  const first = believe(tracking, [held]);
-  const second = weigh(first.tracking, fix, now);
-  return { tracking: second.tracking, hops: [...first.hops, ...second.hops] };
+  // Of two that can't both be right, the one that adds fewer miles is believed.
+  if (metersBetween(tally.last, held) <= metersBetween(tally.last, fix)) return after(held);
+  const owesGap = tally.owesGap || isMovingSilence(tally.last, held);
+  return weigh({ ...tracking, held: null, tally: { ...tally, owesGap } }, fix, now);
 }
 
-/** Takes one fix. Taking the same fix again changes nothing. */
+/** Takes one fix. Taking the same fix again counts nothing more. */
 export function step(tracking: Tracking, fix: Fix, now: Instant): Step {
-  if (!isUsable(fix, tracking.startedAt, now)) return wait(tracking);
-  if (tracking.tally && fix.at <= tracking.tally.last.at) return wait(tracking);
+  if (!isUsable(fix)) return wait(tracking);
+  const lastAt = tracking.tally?.last.at ?? -Infinity;
+  if (fix.at <= lastAt || !isPlausible(fix, tracking.startedAt, now)) {
+    const isFresh = fix.at !== lastAt && fix.at >= now - CLOCK_SLACK;
+    return wait(isFresh ? { ...tracking, mistimed: fix } : tracking);
+  }
   return tracking.held
     ? weighAgainstHeld(tracking, tracking.held, fix, now)
     : weigh(tracking, fix, now);
@@ -112,6 +132,18 @@ export function stepBatch(tracking: Tracking, fixes: Fix[], now: Instant): Step 
   return { tracking, hops };
 }
 
-/** At Stop no next fix is coming, so a held one is taken at its word. */
-export const lastStep = (tracking: Tracking): Step =>
-  believe(tracking, tracking.held ? [tracking.held] : []);
+/** At Stop no next fix is coming, so those in doubt are taken at their word, but for a lone spike. */
+export function lastStep(tracking: Tracking): Step {
+  const { tally, held, rivals } = tracking;
+  if (held) return believe(tracking, held);
+  if (!tally || rivals.length === 0) return wait(tracking);
+  const isSpike = rivals.length === 1 && rivals[0].at - tally.last.at <= RIVALS_WIN_AFTER;
+  return isSpike ? wait(tracking) : believeRivals(tracking, rivals);
+}
+
+/** What is unaccounted for between the last believed fix and Stop. */
+export function gapAtStop({ startedAt, tally, mistimed }: Tracking, endedAt: Instant): Gap | null {
+  const jump =
+    tally && mistimed && gapInJump(tally.last, pointOf({ ...mistimed, at: endedAt + 1 }));
+  return jump || gapAtEnd('stop', tally?.last ?? { at: startedAt }, { at: endedAt });
+}

@@ -31,7 +31,7 @@ interface Counted {
   hop: Hop | null;
 }
 
-const pointOf = ({ at, lat, lon, accuracyM }: UsableFix): TrackPoint => ({
+export const pointOf = ({ at, lat, lon, accuracyM }: UsableFix): TrackPoint => ({
   at,
   lat,
   lon,

@@ -77,14 +77,10 @@ export function tripFindings(trip: Trip, haul: Trip[], unit: DistanceUnit): Find
 }
 
 /** `driven` is where the purchase's truck has miles in the purchase's quarter. */
-export function fuelFindings(
-  purchase: FuelPurchase,
-  driven: Set<Jurisdiction>,
-  receiptRequired: boolean,
-): Finding[] {
+export function fuelFindings(purchase: FuelPurchase, driven: Set<Jurisdiction>): Finding[] {
   const { truckId, quarter, jurisdiction, gallons, quantity, unit, totalCost } = purchase;
   const findings: Finding[] = [];
-  if (receiptRequired && !hasReceipt(purchase)) {
+  if (!hasReceipt(purchase)) {
     findings.push({ reason: 'missing_receipt', quantity, unit, totalCost, jurisdiction });
   }
   if (isTruckFuel(purchase.fuelType) && !driven.has(jurisdiction)) {

@@ -14,8 +14,8 @@ export function gapTitle(gap: GapFigures, unit: DistanceUnit = 'mi'): string {
   const silence = `No GPS for ${formatSpan(gap.toAt - gap.fromAt)}`;
   return {
     silence,
-    start: `${silence} after Start`,
-    stop: `${silence} before Stop`,
+    start: `${silence} at the start`,
+    stop: `${silence} at the end`,
     jump: `GPS jumped ${inUnit(gap.miles, unit)}`,
     crossing: `No GPS for ${inUnit(gap.miles, unit)} across a line`,
   }[gap.kind];

@@ -1,3 +1,5 @@
+import equal from 'fast-deep-equal';
+
 import type { Day } from '../days';
 import type { Quarter } from '../quarters';
 import type { Finding, Reason } from './findings';
@@ -25,32 +27,34 @@ export interface ListedItem extends ReviewItem {
   vendor: string | null;
 }
 
-/** One record's items, given what is wrong with it now. An item that needs no change is returned as is. */
+/**
+ * One record's items, given what is wrong with it now. An item that needs no change is returned as
+ * is. A `waived` reason opens nothing, but its dismissals stand, for when it counts again.
+ */
 export function reconcile(
   record: ReviewedRecord,
   items: ReviewItem[],
   findings: Finding[],
+  waived?: Reason,
 ): ReviewItem[] {
-  const standing = findings.map((finding): ReviewItem => {
-    const { reason } = finding;
-    const item = items.find((each) => each.reason === reason);
-    if (
-      item &&
-      item.state !== 'resolved' &&
-      JSON.stringify(item.finding) === JSON.stringify(finding)
-    )
-      return item;
-    return {
-      id: `${record.recordId}-${reason}`,
-      ...record,
-      reason,
-      state: 'open',
-      note: item?.note ?? '',
-      finding,
-    };
-  });
+  const standing = findings
+    .map((finding): ReviewItem => {
+      const { reason } = finding;
+      const item = items.find((each) => each.reason === reason);
+      const unchanged = item?.state !== 'resolved' && equal(item?.finding, finding);
+      if (item && unchanged) return item;
+      return {
+        id: `${record.recordId}-${reason}`,
+        ...record,
+        reason,
+        state: 'open',
+        note: item?.note ?? '',
+        finding,
+      };
+    })
+    .filter((item) => !(item.reason === waived && isOpen(item)));
   const fixed = items
-    .filter((item) => !findings.some((finding) => finding.reason === item.reason))
+    .filter((item) => !standing.some(({ reason }) => reason === item.reason))
     .map((item): ReviewItem => (item.state === 'resolved' ? item : { ...item, state: 'resolved' }));
   return [...standing, ...fixed];
 }
