@@ -1,3 +1,5 @@
+import pLimit from 'p-limit';
+
 import { queued } from '@/ledger/queue';
 import { storedSettings } from '@/ledger/settings';
 import { now, timeZone } from '@/lib/clock';
@@ -42,9 +44,9 @@ async function matchSettings(): Promise<void> {
   }
 }
 
-let latest: Promise<unknown> = Promise.resolve();
+const inTurn = pLimit(1);
 
 /** Runs one at a time, so that quick changes end on the last one. A failure is made good at the next launch. */
 export async function scheduleReminders(): Promise<void> {
-  await (latest = quietly(latest.then(matchSettings)));
+  await quietly(inTurn(matchSettings));
 }

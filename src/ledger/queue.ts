@@ -1,10 +1,12 @@
+import pLimit from 'p-limit';
+
 import { openDatabase, type Database } from '@/lib/database';
 
 import { migrate } from './migrations';
 
 let connection: Database | null = null;
 let ready = false;
-let tail: Promise<unknown> = Promise.resolve();
+const inTurn = pLimit(1);
 
 // A failure is not remembered, so the next piece of work tries again.
 async function database(): Promise<Database> {
@@ -25,7 +27,5 @@ export function queued<Args extends unknown[], T>(
   query: (db: Database, ...args: Args) => Promise<T>,
   ...args: Args
 ): Promise<T> {
-  const result = tail.then(async () => query(await database(), ...args));
-  tail = result.catch(() => undefined);
-  return result;
+  return inTurn(async () => query(await database(), ...args));
 }
