@@ -4,7 +4,7 @@ import { newId } from '@/ledger/sql';
 import { putTrip } from '@/ledger/trips';
 import { allTrucks } from '@/ledger/trucks';
 import { now, timeZone } from '@/lib/clock';
-import { odometerSchema, typedOdometer } from '@/rules/forms/tripForm';
+import { checkedOdometer } from '@/rules/forms/tripForm';
 import { startTracking } from '@/rules/mileage/step';
 import { nextQuarterStart } from '@/rules/quarters';
 import { Refusal } from '@/rules/refusal';
@@ -19,7 +19,7 @@ export const openTrip = (truckId: string, odometer: string): Promise<void> =>
   commit('pro', async (change) => {
     if (await liveTrip(change.db)) throw new Refusal('A trip is already running. Stop it first.');
     const unit = truckOf({ truckId }, await allTrucks(change.db)).odometerUnit;
-    const startOdometer = typedOdometer(odometerSchema(unit).validateSync(odometer), unit);
+    const startOdometer = checkedOdometer(odometer, unit);
     const startedAt = now();
     const trip = {
       ...newTrip({ id: newId(), truckId, mode: 'gps', startedAt, timeZone: timeZone() }),

@@ -5,7 +5,7 @@ import { allTrucks } from '@/ledger/trucks';
 import { now } from '@/lib/clock';
 import type { Database } from '@/lib/database';
 import type { Tenths } from '@/rules/amounts';
-import { odometerSchema, typedOdometer } from '@/rules/forms/tripForm';
+import { checkedOdometer } from '@/rules/forms/tripForm';
 import type { Fix } from '@/rules/mileage/fixes';
 import { gapAtStop, lastStep } from '@/rules/mileage/step';
 import { endTrip } from '@/rules/trips';
@@ -24,7 +24,7 @@ async function readEndOdometer(db: Database, typed: string): Promise<Tenths | nu
   const live = await liveTrip(db);
   if (!live) return null;
   const unit = truckOf(live.trip, await allTrucks(db)).odometerUnit;
-  return typedOdometer(odometerSchema(unit, odometerAtStart(live)).validateSync(typed), unit);
+  return checkedOdometer(typed, unit, odometerAtStart(live));
 }
 
 /** Ends the live trip and gives its id, or null if none was running. If it can't be saved, it keeps running. */

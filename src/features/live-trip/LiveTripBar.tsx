@@ -4,8 +4,7 @@ import { View } from 'react-native';
 
 import { Icon, Pressable, Text } from '@/components';
 import { formatDistance } from '@/rules/format';
-import { tripsDistance } from '@/rules/trips';
-import { useLiveTrip, useTrackingStatus, type ShownTrip } from '@/state/liveTrip';
+import { distanceSoFar, useLiveTrip, useTrackingStatus, type ShownTrip } from '@/state/liveTrip';
 
 import { useSignal } from './useSignal';
 
@@ -30,7 +29,7 @@ function Bar({ live }: { live: ShownTrip }): ReactNode {
           Trip in progress
         </Text>
         <Text variant="strong" tabular {...TEXT}>
-          {trouble ?? formatDistance(tripsDistance([...live.earlierParts, live.trip], unit), unit)}
+          {trouble ?? formatDistance(distanceSoFar(live), unit)}
         </Text>
       </View>
       <Icon name="chevron-forward" size={18} color="onFill" />

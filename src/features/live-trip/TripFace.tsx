@@ -6,8 +6,7 @@ import { formatElapsed, type Instant } from '@/rules/days';
 import { DISTANCE_NAMES, formatAmount } from '@/rules/format';
 import { isNonIfta, jurisdictionName } from '@/rules/jurisdictions';
 import { knownJurisdiction, newestFix } from '@/rules/mileage/whereabouts';
-import { tripsDistance } from '@/rules/trips';
-import type { ShownTrip } from '@/state/liveTrip';
+import { distanceSoFar, type ShownTrip } from '@/state/liveTrip';
 import { useNow } from '@/state/useNow';
 
 import { GpsChip } from './GpsChip';
@@ -54,7 +53,7 @@ export function TripFace({ live }: { live: ShownTrip }): ReactNode {
       <Columns>
         <Figure
           name={DISTANCE_NAMES[unit].toLowerCase()}
-          value={formatAmount(tripsDistance([...live.earlierParts, live.trip], unit), 2)}
+          value={formatAmount(distanceSoFar(live), 2)}
         />
         <Elapsed since={live.tracking.startedAt} />
       </Columns>

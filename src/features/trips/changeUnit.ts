@@ -3,8 +3,7 @@ import type { UseFormReturn } from 'react-hook-form';
 import { pickOption } from '@/components';
 import type { DistanceUnit } from '@/rules/amounts';
 import { DISTANCE_NAMES, formatDistance } from '@/rules/format';
-import { convertRows, typedSegments, type SegmentRow, type TripForm } from '@/rules/forms/tripForm';
-import { sum } from '@/rules/lists';
+import { convertRows, typedDistance, type TripForm } from '@/rules/forms/tripForm';
 import type { Trip } from '@/rules/records';
 
 const TABLES = ['segments', 'nextQuarterSegments'] as const;
@@ -16,10 +15,8 @@ export async function changeUnit(
   from: DistanceUnit,
   to: DistanceUnit,
 ): Promise<void> {
-  const totalOf = (tables: SegmentRow[][], unit: DistanceUnit): number =>
-    sum(typedSegments(tables.flat(), unit), (row) => row.distance);
   const typed = TABLES.map((name) => form.getValues(name));
-  const total = totalOf(typed, from);
+  const total = typedDistance(typed.flat(), from);
   if (from === to || total === 0) return;
 
   const converted = typed.map((rows) => convertRows(rows, trip.segments, from, to));
@@ -31,7 +28,7 @@ export async function changeUnit(
       options: [
         {
           value: false,
-          label: `Convert to ${formatDistance(totalOf(converted, to), to)}`,
+          label: `Convert to ${formatDistance(typedDistance(converted.flat(), to), to)}`,
           detail: `The trip was ${formatDistance(total, from)}.`,
         },
         {

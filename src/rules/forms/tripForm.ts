@@ -1,8 +1,9 @@
 import { array, lazy, mixed, object, type Lazy, type StringSchema } from 'yup';
 
-import type { DistanceUnit, Tenths } from '../amounts';
+import type { DistanceUnit, Hundredths, Tenths } from '../amounts';
 import { formatAmount, formatOdometer, shortAmount } from '../format';
 import { JURISDICTIONS, UNKNOWN, type Jurisdiction } from '../jurisdictions';
+import { sum } from '../lists';
 import type { Segment, Trip } from '../records';
 import {
   distanceOf,
@@ -61,6 +62,9 @@ export const typedSegments = (rows: SegmentRow[], unit: DistanceUnit): TypedSegm
     distance: readNumber(distance, field.distanceLimits(unit)).amount ?? 0,
   }));
 
+export const typedDistance = (rows: SegmentRow[], unit: DistanceUnit): Hundredths =>
+  sum(typedSegments(rows, unit), (row) => row.distance);
+
 /** The same distances in another unit. One that is still as stored converts back to the digit. */
 export const convertRows = (
   rows: SegmentRow[],
@@ -88,6 +92,13 @@ export const odometerSchema = (
       `Can't be less than the start, ${formatOdometer(start)}.`,
       (typed) => (typedOdometer(typed, unit) ?? Infinity) >= (start ?? 0),
     );
+
+/** The reading typed at Start or Stop, or null if it was skipped. Throws if it is no valid reading. */
+export const checkedOdometer = (
+  typed: string,
+  unit: DistanceUnit,
+  start: Tenths | null = null,
+): Tenths | null => typedOdometer(odometerSchema(unit, start).validateSync(typed), unit);
 
 export const tripSchema = (context: FormContext & TripInHaul): Lazy<TripForm> =>
   lazy((form: TripForm) => {

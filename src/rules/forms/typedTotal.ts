@@ -1,9 +1,8 @@
 import type { DistanceUnit, Hundredths } from '../amounts';
 import { shortAmount } from '../format';
-import { sum } from '../lists';
 import type { Trip } from '../records';
 import { checkOdometer, tripsDistance, type OdometerCheck } from '../trips';
-import { typedOdometer, typedSegments, type TripForm } from './tripForm';
+import { typedDistance, typedOdometer, type TripForm } from './tripForm';
 
 interface TypedTotal {
   total: Hundredths;
@@ -27,10 +26,7 @@ export function typedTotal(
   trip: Trip,
   haul: Trip[],
 ): TypedTotal {
-  const total = sum(
-    typedSegments([...form.segments, ...form.nextQuarterSegments], unit),
-    (row) => row.distance,
-  );
+  const total = typedDistance([...form.segments, ...form.nextQuarterSegments], unit);
   const earlier = haul.filter((part) => part.startedAt < trip.startedAt);
   const later = haul.filter((part) => part.startedAt > trip.startedAt);
   const check = checkOdometer(
